@@ -1,0 +1,36 @@
+export const MAX_CALLS = 2;
+
+const NEXT_STATES = {
+  idle: ['dialing', 'incoming'],
+  dialing: ['ringing', 'active', 'ended'],
+  ringing: ['active', 'ended'],
+  incoming: ['active', 'ended'],
+  active: ['held', 'transferring', 'ended'],
+  held: ['active', 'transferring', 'ended'],
+  // A refused transfer gives the caller back.
+  transferring: ['active', 'held', 'ended'],
+  ended: []
+};
+
+export const canMove = (from, to) => NEXT_STATES[from].includes(to);
+
+export const isConnected = ({ state }) =>
+  state === 'active' || state === 'held' || state === 'transferring';
+
+/** A call as every engine reports it, before anything has happened to it. */
+export const describeNewCall = ({
+  id,
+  direction,
+  remoteNumber,
+  remoteName
+}) => ({
+  id,
+  direction,
+  state: direction === 'in' ? 'incoming' : 'dialing',
+  remoteNumber,
+  remoteName: remoteName || null,
+  muted: false,
+  heldByRemote: false,
+  earlyMedia: false,
+  endReason: null
+});

@@ -1,0 +1,37 @@
+export const WAV_HEADER_BYTES = 44;
+
+/** The header of a mono 16-bit WAV file. */
+export const wavHeader = (sampleRate, sampleCount) => {
+  const bytes = new Uint8Array(WAV_HEADER_BYTES);
+  const view = new DataView(bytes.buffer);
+  const tag = (offset, text) =>
+    bytes.set(
+      [...text].map(letter => letter.charCodeAt(0)),
+      offset
+    );
+  tag(0, 'RIFF');
+  view.setUint32(4, WAV_HEADER_BYTES - 8 + sampleCount * 2, true);
+  tag(8, 'WAVEfmt ');
+  view.setUint32(16, 16, true); // The format chunk's length
+  view.setUint16(20, 1, true); // PCM
+  view.setUint16(22, 1, true); // Channels
+  view.setUint32(24, sampleRate, true);
+  view.setUint32(28, sampleRate * 2, true); // Bytes a second
+  view.setUint16(32, 2, true); // Bytes a sample
+  view.setUint16(34, 16, true); // Bits a sample
+  tag(36, 'data');
+  view.setUint32(40, sampleCount * 2, true);
+  return bytes;
+};
+
+/** A whole file of `levelAt(second)`, which gives -1 to 1. */
+export const synthesizeWav = (sampleRate, seconds, levelAt) => {
+  const samples = Int16Array.from(
+    { length: Math.round(sampleRate * seconds) },
+    (_, index) => levelAt(index / sampleRate) * 32767
+  );
+  const file = new Uint8Array(WAV_HEADER_BYTES + samples.byteLength);
+  file.set(wavHeader(sampleRate, samples.length));
+  file.set(new Uint8Array(samples.buffer), WAV_HEADER_BYTES);
+  return file;
+};

@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  testMatch: '*.spec.js',
+  forbidOnly: true,
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: { actionTimeout: 30_000 },
+  projects: [
+    { name: 'contract', testDir: 'test/contract' },
+    { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'interop', testDir: 'test/interop' },
+    { name: 'bundles', testDir: 'test/bundles', timeout: 900_000, workers: 1 }
+  ]
+});
