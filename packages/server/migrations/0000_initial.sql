@@ -1,0 +1,51 @@
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"username" text NOT NULL,
+	"password_hash" text,
+	"sealed_sip_secret" text,
+	"recovery_mobile" text,
+	"disabled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "accounts_username_unique" UNIQUE("username")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"name" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"signed_in_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "devices_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "devices_token_hash" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "directory_clock" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "employees" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"personnel_number" text,
+	"full_name" text NOT NULL,
+	"department" text DEFAULT '' NOT NULL,
+	"position" text DEFAULT '' NOT NULL,
+	"extension" text DEFAULT '' NOT NULL,
+	"phones" text[] DEFAULT '{}' NOT NULL,
+	"email" text,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"version" bigint NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "employees_personnel_number" UNIQUE("personnel_number")
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+ALTER TABLE "accounts" ADD CONSTRAINT "accounts_id_employees_id_fk" FOREIGN KEY ("id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_employees_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "employees_version" ON "employees" USING btree ("version","id");--> statement-breakpoint
+CREATE INDEX "employees_extension" ON "employees" USING btree ("extension");

@@ -1,0 +1,81 @@
+import { Refusal } from '@jarang/shared/errors.js';
+import { eq } from 'drizzle-orm';
+
+import { hashPassword } from './passwords.js';
+import { sealSecret } from './sipSecrets.js';
+import { accounts } from './tables.js';
+import { changeDirectory } from '../directory/queries.js';
+import { employees } from '../directory/tables.js';
+
+const selectAccounts = (db, condition) =>
+  db
+    .select({
+      id: accounts.id,
+      username: accounts.username,
+      passwordHash: accounts.passwordHash,
+      sealedSipSecret: accounts.sealedSipSecret,
+      recoveryMobile: accounts.recoveryMobile,
+      disabled: accounts.disabled,
+      fullName: employees.fullName,
+      extension: employees.extension,
+      email: employees.email
+    })
+    .from(accounts)
+    .innerJoin(employees, eq(employees.id, accounts.id))
+    .where(condition)
+    .orderBy(accounts.disabled);
+
+const findByUsername = async (db, username) =>
+  (await selectAccounts(db, eq(accounts.username, username.toLowerCase())))[0];
+
+// Extensions get reused, so the enabled holder comes before a leaver.
+const findByExtension = async (db, extension) =>
+  (await selectAccounts(db, eq(employees.extension, extension)))[0];
+
+export const findAccount = async (db, usernameOrExtension) =>
+  (await findByUsername(db, usernameOrExtension)) ??
+  findByExtension(db, usernameOrExtension);
+
+export const requireAccount = async (db, username) => {
+  const account = await findByUsername(db, username.trim());
+  if (account) return account;
+  throw new Refusal('not_found', `There is no account named "${username}".`);
+};
+
+/** Adds one employee with an account, and gives their id. */
+export const addAccount = async (
+  { db, config },
+  { username, password, sipSecret, recoveryMobile, ...employee }
+) => {
+  const passwordHash = password ? await hashPassword(password) : null;
+  return changeDirectory(db, async (tx, stamp) => {
+    if (await findByUsername(tx, username)) {
+      throw new Refusal('conflict', `The username "${username}" is taken.`);
+    }
+    const holder = await findByExtension(tx, employee.extension);
+    if (holder && !holder.disabled) {
+      throw new Refusal(
+        'conflict',
+        `Extension ${employee.extension} belongs to ${holder.username}.`
+      );
+    }
+    const [{ id }] = await tx
+      .insert(employees)
+      .values({ ...employee, ...stamp })
+      .returning({ id: employees.id });
+    await tx.insert(accounts).values({
+      id,
+      username: username.toLowerCase(),
+      passwordHash,
+      recoveryMobile,
+      sealedSipSecret: sipSecret && sealSecret(config.secretKey, sipSecret)
+    });
+    return id;
+  });
+};
+
+export const setSipSecret = ({ db, config }, accountId, secret) =>
+  db
+    .update(accounts)
+    .set({ sealedSipSecret: sealSecret(config.secretKey, secret) })
+    .where(eq(accounts.id, accountId));
