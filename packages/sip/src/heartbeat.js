@@ -1,0 +1,22 @@
+const IDLE = { quietMs: 30_000, answerMs: 10_000 };
+const IN_CALL = { quietMs: 4000, answerMs: 4000 };
+
+/** Pings a quiet connection, and reports one that stays silent. */
+export const createHeartbeat = ({ ping, isInCall, onSilence }) => {
+  let timer = null;
+  const pace = () => (isInCall() ? IN_CALL : IDLE);
+  const stop = () => clearTimeout(timer);
+
+  const probe = () => {
+    stop();
+    timer = setTimeout(onSilence, pace().answerMs);
+    ping();
+  };
+
+  const noteTraffic = () => {
+    stop();
+    timer = setTimeout(probe, pace().quietMs);
+  };
+
+  return { probe, noteTraffic, stop };
+};
