@@ -1,0 +1,5 @@
+import { createSipEngine } from '@jarang/sip';
+
+import { launch } from './launch';
+
+launch({ callEngine: createSipEngine() });

@@ -1,0 +1,215 @@
+import { useField } from 'formik';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import SelectDropdown from 'react-native-select-dropdown';
+
+import { IconButton } from './Controls';
+import { Body, Caption, Glyph } from './Typography';
+import { fonts, size, space, themedStyles, useTheme } from '../theme';
+
+/** A TextInput in the app's type. Its frame shows the focus. */
+export const BareInput = ({ as: Input = TextInput, style, ...props }) => (
+  <Input
+    placeholderTextColor={useTheme().colors.inkMuted}
+    style={[useStyles().input, style]}
+    {...props}
+  />
+);
+
+const Labelled = ({ label, error, style, children }) => (
+  <View style={[useStyles().labelled, style]}>
+    <Caption color="ink" weight="medium">
+      {label}
+    </Caption>
+    {children}
+    {error ? (
+      <Caption role="alert" color="negative">
+        {error}
+      </Caption>
+    ) : null}
+  </View>
+);
+
+export const Field = ({ label, error, trailing, onBlur, style, ...props }) => {
+  const styles = useStyles();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <Labelled label={label} error={error} style={style}>
+      <View
+        style={[
+          styles.frame,
+          isFocused && styles.focused,
+          error && styles.wrong
+        ]}
+      >
+        <BareInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          style={[styles.framedInput, props.multiline && styles.multiline]}
+          {...props}
+        />
+        {trailing}
+      </View>
+    </Labelled>
+  );
+};
+
+/** A Field bound to the Formik form around it, whose errors are locale keys. */
+export const FormField = ({ name, ...props }) => {
+  const { t } = useTranslation();
+  const [{ value }, { error, touched }, { setValue }] = useField(name);
+  return (
+    <Field
+      value={value}
+      error={touched && error ? t(error) : undefined}
+      onChangeText={setValue}
+      {...props}
+    />
+  );
+};
+
+export const PasswordField = props => {
+  const { t } = useTranslation();
+  const [isShown, setShown] = useState(false);
+  return (
+    <FormField
+      secureTextEntry={!isShown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={
+        <IconButton
+          icon={isShown ? 'eye-off' : 'eye'}
+          color="inkMuted"
+          label={t(isShown ? 'common.hide' : 'common.show')}
+          onPress={() => setShown(!isShown)}
+        />
+      }
+      {...props}
+    />
+  );
+};
+
+export const SearchField = ({
+  label,
+  value,
+  onChangeText,
+  style,
+  ...props
+}) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <View style={[styles.search, isFocused && styles.focused, style]}>
+      <Glyph name="search" size={20} color="inkMuted" />
+      <BareInput
+        aria-label={label ?? t('common.search')}
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        {...props}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="x"
+          color="inkMuted"
+          label={t('common.clear')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+};
+
+/** One of a few `{ value, label }` options, in a drop-down. */
+export const Dropdown = ({ label, options, value, onChange, style }) => {
+  const styles = useStyles();
+  const chosen = options.find(option => option.value === value);
+  return (
+    <Labelled label={label} style={style}>
+      <SelectDropdown
+        disableAutoScroll
+        statusBarTranslucent
+        data={options}
+        dropdownStyle={styles.menu}
+        onSelect={option => onChange?.(option.value)}
+        renderButton={(_, isOpen) => (
+          <View
+            role="button"
+            aria-label={`${label}: ${chosen.label}`}
+            aria-expanded={isOpen}
+            style={[styles.frame, styles.select]}
+          >
+            <Body numberOfLines={1}>{chosen.label}</Body>
+            <Glyph name="chevron-down" size={18} color="inkMuted" />
+          </View>
+        )}
+        renderItem={option => (
+          <View role="button" aria-label={option.label} style={styles.menuItem}>
+            <Body color={option === chosen ? 'accent' : 'ink'}>
+              {option.label}
+            </Body>
+          </View>
+        )}
+      />
+    </Labelled>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2,
+    color: colors.ink,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0
+  },
+  labelled: { gap: space.tight },
+  frame: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: size.radius,
+    borderColor: colors.outline
+  },
+  focused: { borderColor: colors.accent },
+  wrong: { borderColor: colors.negative },
+  framedInput: { paddingHorizontal: space.near },
+  multiline: {
+    minHeight: 110,
+    paddingVertical: space.near,
+    textAlignVertical: 'top'
+  },
+  search: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.near,
+    marginHorizontal: space.gutter,
+    borderBottomWidth: 1,
+    borderColor: colors.divider
+  },
+  select: {
+    borderRadius: 8,
+    paddingHorizontal: space.near,
+    justifyContent: 'space-between'
+  },
+  menu: { borderRadius: 8, backgroundColor: colors.panel },
+  menuItem: {
+    minHeight: size.control,
+    paddingHorizontal: space.near,
+    justifyContent: 'center'
+  }
+}));

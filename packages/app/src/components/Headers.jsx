@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from './Controls';
+import { Portrait } from './Portraits';
+import { Body, Caption, Title } from './Typography';
+import { size, space, themedStyles } from '../theme';
+
+export const PillHeader = ({ name, detail, status, statusColor, children }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.balance} />
+      <View style={styles.pill}>
+        <Portrait name={name} size={45} dotColor={statusColor} />
+        <View style={styles.pillText}>
+          <Body centered numberOfLines={1}>
+            {name}
+          </Body>
+          <Caption centered numberOfLines={1}>
+            {detail}
+            {' · '}
+            <Caption role="status" color={statusColor}>
+              {status}
+            </Caption>
+          </Caption>
+        </View>
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+};
+
+/** The head of a screen or pane. `children` are its actions. */
+export const TitleHeader = ({ title, subtitle, onBack, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      {onBack && (
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      <View style={styles.title}>
+        <Title numberOfLines={2}>{title}</Title>
+        {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
+      </View>
+      {children}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  bar: {
+    minHeight: 65,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.near
+  },
+  balance: { flexGrow: 1, flexShrink: 100, flexBasis: size.touch },
+  actions: { flexGrow: 1, flexBasis: size.touch, alignItems: 'flex-end' },
+  pill: {
+    flexBasis: 270,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: 23,
+    backgroundColor: colors.panel
+  },
+  pillText: { flex: 1, paddingLeft: space.tight, paddingRight: 15 },
+  title: { flex: 1, paddingHorizontal: space.near }
+}));

@@ -1,0 +1,156 @@
+import chunk from 'lodash/chunk';
+import { Pressable, View } from 'react-native';
+
+import { Touchable } from './Controls';
+import { Body, Caption, Glyph } from './Typography';
+import { space, themedStyles } from '../theme';
+
+const DIAL_KEYS = [...'123456789*0#'];
+const LETTERS = {
+  2: 'ABC',
+  3: 'DEF',
+  4: 'GHI',
+  5: 'JKL',
+  6: 'MNO',
+  7: 'PQRS',
+  8: 'TUV',
+  9: 'WXYZ',
+  0: '+'
+};
+
+export const DigitKey = ({
+  digit,
+  letters,
+  onPress,
+  onLongPress,
+  ...props
+}) => {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={digit}
+      onPress={() => onPress?.(digit)}
+      onLongPress={onLongPress}
+      style={({ pressed }) => [styles.key, pressed && styles.keyPressed]}
+      {...props}
+    >
+      <Body maxFontSizeMultiplier={1.3} style={styles.digit}>
+        {digit}
+      </Body>
+      {letters !== undefined && (
+        <Caption maxFontSizeMultiplier={1.3} style={styles.letters}>
+          {letters}
+        </Caption>
+      )}
+    </Pressable>
+  );
+};
+
+/** Lays its children out three to a row. */
+export const KeyGrid = ({ style, children }) => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.grid, style]}>
+      {chunk(children, 3).map((keys, row) => (
+        <View key={row} style={styles.keyRow}>
+          {keys}
+        </View>
+      ))}
+    </View>
+  );
+};
+
+/** The twelve keys. With `onPlus`, a long press on 0 gives +. */
+export const PhoneKeys = ({ onKey, onPlus, style }) => (
+  <KeyGrid style={style}>
+    {DIAL_KEYS.map(digit => (
+      <DigitKey
+        key={digit}
+        digit={digit}
+        letters={digit === '0' && !onPlus ? ' ' : (LETTERS[digit] ?? ' ')}
+        onPress={onKey}
+        onLongPress={digit === '0' ? onPlus : undefined}
+      />
+    ))}
+  </KeyGrid>
+);
+
+/** The round green key that starts a call, or the red one that ends it. */
+export const HandsetKey = ({
+  label,
+  ends = false,
+  captioned = false,
+  ...props
+}) => {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} style={styles.captioned} {...props}>
+      <View style={[styles.handset, ends && styles.handsetEnds]}>
+        <Glyph
+          name="phone"
+          size={26}
+          color="onCallFill"
+          style={ends && styles.hungUp}
+        />
+      </View>
+      {captioned && <Caption centered>{label}</Caption>}
+    </Touchable>
+  );
+};
+
+/** A captioned control of the call screen. Give a toggle its `isOn`. */
+export const ControlKey = ({ icon, label, isOn, color, ...props }) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-pressed={isOn}
+      accessibilityState={{ selected: isOn }}
+      style={[styles.captioned, styles.control]}
+      {...props}
+    >
+      <View style={[styles.controlFace, isOn && styles.controlOn]}>
+        <Glyph
+          name={icon}
+          size={24}
+          color={color ?? (isOn ? 'accent' : 'ink')}
+        />
+      </View>
+      <Caption centered color={isOn ? 'accent' : 'inkMuted'}>
+        {label}
+      </Caption>
+    </Touchable>
+  );
+};
+
+const circle = diameter => ({
+  width: diameter,
+  height: diameter,
+  borderRadius: diameter / 2,
+  alignItems: 'center',
+  justifyContent: 'center'
+});
+
+const useStyles = themedStyles(colors => ({
+  grid: { flexGrow: 1, maxHeight: 320 },
+  keyRow: { flexGrow: 1, flexDirection: 'row' },
+  key: {
+    flex: 1,
+    minHeight: 52,
+    borderRadius: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+    userSelect: 'none'
+  },
+  keyPressed: { backgroundColor: colors.panel },
+  digit: { fontSize: 28 },
+  letters: { fontSize: 11, letterSpacing: 1 },
+  captioned: { alignItems: 'center', gap: space.tight },
+  handset: { ...circle(64), backgroundColor: colors.answer },
+  handsetEnds: { backgroundColor: colors.hangUp },
+  hungUp: { transform: [{ rotate: '135deg' }] },
+  control: { width: '33.3%' },
+  controlFace: circle(56),
+  controlOn: { backgroundColor: colors.accentTint }
+}));

@@ -1,0 +1,114 @@
+import { createContext, useContext, useEffect } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { size, space, themedStyles, useIsWide } from '../theme';
+
+/** A whole screen, clear of the system's bars and the keyboard. */
+export const Page = ({ edges, avoidsKeyboard = true, style, children }) => {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView
+      enabled={avoidsKeyboard}
+      behavior="padding"
+      style={styles.page}
+    >
+      <SafeAreaView edges={edges} style={[styles.fill, style]}>
+        {children}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+};
+
+/** A column of readable width, which scrolls when it does not fit. */
+export const Column = ({ centered = false, style, children }) => {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.scroll, centered && styles.centered]}
+    >
+      <View style={[styles.column, style]}>{children}</View>
+    </ScrollView>
+  );
+};
+
+/** The list alone on a phone, and beside its details on a tablet. */
+export const SplitPanes = ({ list, detail }) => {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  return (
+    <View style={styles.split}>
+      <View style={isWide ? styles.listPane : styles.fill}>{list}</View>
+      {isWide && <View style={styles.fill}>{detail}</View>}
+    </View>
+  );
+};
+
+const ConcealedContext = createContext(false);
+
+/** True under a call, the lock, or a tab that is not the current one. */
+export const useIsConcealed = () => useContext(ConcealedContext);
+
+/**
+ * Keeps its children's state while eyes, keys and screen readers lose them.
+ * `staysDrawn` leaves them visible to a phone's own transitions.
+ */
+export const Concealable = ({ isConcealed, staysDrawn = false, children }) => {
+  const styles = useStyles();
+  return (
+    <ConcealedContext value={useIsConcealed() || isConcealed}>
+      <View
+        aria-hidden={isConcealed}
+        style={[
+          styles.fill,
+          isConcealed && styles.outOfReach,
+          isConcealed && !staysDrawn && styles.undrawn
+        ]}
+      >
+        {children}
+      </View>
+    </ConcealedContext>
+  );
+};
+
+/** Shows `cover`, when there is one, in place of its children. */
+export const Layered = ({ cover, children }) => {
+  const isCovered = Boolean(cover);
+  useEffect(() => {
+    if (isCovered) Keyboard.dismiss();
+  }, [isCovered]);
+  return (
+    <View style={useStyles().fill}>
+      <Concealable isConcealed={isCovered}>{children}</Concealable>
+      {isCovered && <View style={StyleSheet.absoluteFill}>{cover}</View>}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  fill: { flex: 1 },
+  page: { flex: 1, backgroundColor: colors.page },
+  scroll: { flexGrow: 1, alignItems: 'center' },
+  centered: { justifyContent: 'center' },
+  column: {
+    width: '100%',
+    maxWidth: size.form,
+    padding: space.gutter,
+    gap: space.gutter
+  },
+  split: { flex: 1, flexDirection: 'row' },
+  listPane: { width: 380, borderRightWidth: 1, borderColor: colors.divider },
+  outOfReach: Platform.select({
+    web: { visibility: 'hidden' },
+    default: { pointerEvents: 'none' }
+  }),
+  undrawn: { opacity: 0 }
+}));

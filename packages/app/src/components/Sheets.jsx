@@ -1,0 +1,76 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './Controls';
+import { TitleHeader } from './Headers';
+import { useBackKey } from './useBackKey';
+import { themedStyles } from '../theme';
+
+/**
+ * A bottom sheet, shown while mounted. Lists inside it must be the library's
+ * own, such as BottomSheetFlatList, and inputs must be SheetInput.
+ */
+export const Sheet = ({ title, height = '85%', onClose, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef(null);
+
+  useBackKey(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheet.current.present();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      snapPoints={[height]}
+      enableDynamicSizing={false}
+      keyboardBehavior="extend"
+      topInset={insets.top}
+      handleComponent={null}
+      backgroundComponent={null}
+      backdropComponent={() => (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+        />
+      )}
+      onDismiss={onClose}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.sheet, { paddingBottom: insets.bottom }]}
+      >
+        <TitleHeader title={title}>
+          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+        </TitleHeader>
+        {children}
+      </View>
+    </BottomSheetModal>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  scrim: { backgroundColor: colors.scrim },
+  sheet: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+    backgroundColor: colors.page
+  }
+}));

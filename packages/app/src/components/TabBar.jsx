@@ -1,0 +1,100 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Touchable } from './Controls';
+import { Caption, Glyph } from './Typography';
+import { size, themedStyles } from '../theme';
+
+const MOST_SHOWN = 99;
+
+const TabItem = ({ tab, isCurrent, onPress }) => {
+  const styles = useStyles();
+  const { icon, label, count = 0, countLabel } = tab;
+  const color = isCurrent ? 'accent' : 'inkMuted';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={count > 0 ? `${label}, ${countLabel}` : label}
+      aria-selected={isCurrent}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View>
+        <Glyph name={icon} color={color} />
+        {count > 0 && (
+          <View style={styles.countArea}>
+            <Caption
+              color="onFill"
+              weight="bold"
+              allowFontScaling={false}
+              style={styles.count}
+            >
+              {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+            </Caption>
+          </View>
+        )}
+      </View>
+      <Caption
+        color={color}
+        weight="medium"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {label}
+      </Caption>
+    </Touchable>
+  );
+};
+
+/** `tabs` are `{ name, icon, label, count?, countLabel? }`. */
+export const TabBar = ({ tabs, current, onSelect }) => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(tab => (
+          <TabItem
+            key={tab.name}
+            tab={tab}
+            isCurrent={tab.name === current}
+            onPress={() => onSelect?.(tab.name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  bar: { alignItems: 'center', borderTopWidth: 1, borderColor: colors.divider },
+  tabs: { width: '100%', maxWidth: 640, flexDirection: 'row' },
+  // Widths follow the words, so that five Uzbek labels fit a small phone.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: size.touch,
+    minHeight: size.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3
+  },
+  label: { fontSize: 11 },
+  countArea: {
+    position: 'absolute',
+    top: -5,
+    left: 14,
+    width: 36,
+    alignItems: 'flex-start'
+  },
+  count: {
+    minWidth: 17,
+    paddingHorizontal: 4,
+    borderRadius: 9,
+    overflow: 'hidden',
+    fontSize: 11,
+    lineHeight: 17,
+    textAlign: 'center',
+    backgroundColor: colors.accent
+  }
+}));

@@ -1,0 +1,5 @@
+export const onBackKey = listener => {
+  const onKey = ({ key }) => key === 'Escape' && listener();
+  document.addEventListener('keyup', onKey);
+  return () => document.removeEventListener('keyup', onKey);
+};

@@ -1,0 +1,61 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState } from 'react';
+
+import { Tabs } from './Tabs';
+import { CallDetailsScreen, PreferencesScreen } from '../screens';
+import { useDestination } from '../store/destination';
+import { useTheme } from '../theme';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+
+const SCREENS = {
+  Tabs,
+  CallDetails: CallDetailsScreen,
+  Preferences: PreferencesScreen
+};
+
+const navigationTheme = ({ isDark, colors }) => ({
+  ...DefaultTheme,
+  dark: isDark,
+  colors: {
+    primary: colors.accent,
+    background: colors.page,
+    card: colors.page,
+    text: colors.ink,
+    border: colors.divider,
+    notification: colors.negative
+  }
+});
+
+export const Stack = () => {
+  const theme = useTheme();
+  const navigation = useNavigationContainerRef();
+  const [isReady, setReady] = useState(false);
+  const { route, arrive } = useDestination();
+
+  useEffect(() => {
+    if (!isReady || !route) return;
+    navigation.navigate(route.name, route.params, { pop: true });
+    arrive();
+  }, [isReady, route, navigation, arrive]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
+      theme={useMemo(() => navigationTheme(theme), [theme])}
+      documentTitle={{ enabled: false }}
+    >
+      <Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(SCREENS).map(([name, component]) => (
+          <Screen key={name} name={name} component={component} />
+        ))}
+      </Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AccountHeader } from './AccountHeader';
+import { Concealable, Page } from '../components/Panes';
+import { TabBar } from '../components/TabBar';
+import { HistoryScreen, KeypadScreen } from '../screens';
+import { MicrophoneBanner } from '../screens/calls/MicrophoneBanner';
+
+const { Navigator, Screen } = createBottomTabNavigator();
+
+const TABS = [
+  { name: 'Keypad', icon: 'grid', component: KeypadScreen },
+  { name: 'History', icon: 'clock', component: HistoryScreen }
+];
+
+const AppTabBar = ({ state, navigation }) => {
+  const { t } = useTranslation();
+  return (
+    <TabBar
+      tabs={TABS.map(({ name, icon }) => ({
+        name,
+        icon,
+        label: t(`common.tabs.${name}`)
+      }))}
+      current={state.routes[state.index].name}
+      onSelect={name => navigation.navigate(name)}
+    />
+  );
+};
+
+// In a browser the tabs behind would still take the keyboard's focus.
+const TabPage = ({ children }) => (
+  <Concealable isConcealed={!useIsFocused()} staysDrawn>
+    {children}
+  </Concealable>
+);
+
+export const Tabs = ({ navigation }) => (
+  <Page edges={['top', 'left', 'right']} avoidsKeyboard={false}>
+    <AccountHeader onOpenSettings={() => navigation.navigate('Preferences')} />
+    <MicrophoneBanner />
+    <Navigator
+      tabBar={props => <AppTabBar {...props} />}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      screenOptions={{ headerShown: false }}
+    >
+      {TABS.map(({ name, component }) => (
+        <Screen key={name} name={name} component={component} />
+      ))}
+    </Navigator>
+  </Page>
+);

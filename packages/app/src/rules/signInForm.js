@@ -1,0 +1,23 @@
+import {
+  MAX_PASSWORD_LENGTH,
+  MAX_USERNAME_LENGTH,
+  loginSchema
+} from '@jarang/shared/accounts.js';
+import { object, string } from 'yup';
+
+import { parseServerAddress } from './serverAddress';
+
+// Messages are locale keys, so that an error follows a change of language.
+export const signInSchema = object({
+  address: string().test(
+    'address',
+    'account.addressInvalid',
+    (text = '') => parseServerAddress(text) !== null
+  ),
+  username: loginSchema.fields.username
+    .required('account.usernameRequired')
+    .max(MAX_USERNAME_LENGTH, 'account.usernameTooLong'),
+  password: loginSchema.fields.password
+    .required('account.passwordRequired')
+    .max(MAX_PASSWORD_LENGTH, 'account.passwordTooLong')
+});

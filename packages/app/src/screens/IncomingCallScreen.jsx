@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CallParty } from './calls/CallParty';
+import { MicrophoneBanner } from './calls/MicrophoneBanner';
+import { HandsetKey } from '../components/Keys';
+import { Column, Page } from '../components/Panes';
+import { Body } from '../components/Typography';
+import { useCalls } from '../store/calls';
+
+export const IncomingCallScreen = ({ call }) => {
+  const { t } = useTranslation();
+  const answer = useCalls(state => state.answer);
+  const hangup = useCalls(state => state.hangup);
+  return (
+    <Page>
+      <Column style={styles.column}>
+        <CallParty call={call}>
+          <Body role="alert" color="inkMuted">
+            {t('calls.states.incoming')}
+          </Body>
+        </CallParty>
+        <MicrophoneBanner />
+        <View style={styles.keys}>
+          <HandsetKey
+            ends
+            captioned
+            label={t('calls.decline')}
+            onPress={() => hangup(call.id)}
+          />
+          <HandsetKey
+            captioned
+            label={t('calls.accept')}
+            onPress={() => answer(call.id)}
+          />
+        </View>
+      </Column>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, justifyContent: 'space-around' },
+  keys: { flexDirection: 'row', justifyContent: 'space-around' }
+});

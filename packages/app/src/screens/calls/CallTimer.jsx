@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { Body, Glyph } from '../../components/Typography';
+import { formatDuration } from '../../rules/times';
+import { space, themedStyles } from '../../theme';
+
+export const CallTimer = ({ call }) => {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+
+  const seconds = Math.max(0, Math.round((now - call.answeredAt) / 1000));
+  const icon = call.direction === 'in' ? 'phone-incoming' : 'phone-outgoing';
+  return (
+    <View style={useStyles().pill}>
+      <Glyph name={icon} size={16} color="onFill" />
+      <Body role="timer" color="onFill">
+        {formatDuration(seconds)}
+      </Body>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  pill: {
+    minHeight: 30,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.near,
+    paddingHorizontal: 12,
+    borderRadius: 15,
+    backgroundColor: colors.positive
+  }
+}));

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CallFacts } from './CallFacts';
+import { ActionButton } from '../../components/Controls';
+import { EmptyState } from '../../components/Notices';
+import { Column } from '../../components/Panes';
+import { Caption } from '../../components/Typography';
+import { formatDay } from '../../rules/times';
+import { useCalls } from '../../store/calls';
+import { useHistory } from '../../store/history';
+import { space } from '../../theme';
+import { CallParty } from '../calls/CallParty';
+
+export const CallDetails = ({ id, onDeleted }) => {
+  const { t, i18n } = useTranslation();
+  const dial = useCalls(state => state.dial);
+  const remove = useHistory(state => state.remove);
+  const record = useHistory(state => state.records.find(row => row.id === id));
+  if (!record) return <EmptyState icon="info" title={t('history.choose')} />;
+
+  const direction = t(`history.directions.${record.direction}`);
+  return (
+    <Column>
+      <CallParty call={record}>
+        <Caption centered>
+          {[direction, formatDay(record.startedAt, i18n)].join(' · ')}
+        </Caption>
+        <CallFacts record={record} />
+      </CallParty>
+      <View style={{ gap: space.near }}>
+        {record.remoteNumber !== '' && (
+          <ActionButton
+            icon="phone"
+            label={t('calls.call')}
+            onPress={() => dial(record.remoteNumber)}
+          />
+        )}
+        <ActionButton
+          kind="outlined"
+          icon="trash-2"
+          label={t('common.delete')}
+          onPress={() => {
+            onDeleted?.();
+            remove(id);
+          }}
+        />
+      </View>
+    </Column>
+  );
+};

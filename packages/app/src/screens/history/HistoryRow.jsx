@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { CallFacts, callFacts } from './CallFacts';
+import { IconButton } from '../../components/Controls';
+import { Portrait } from '../../components/Portraits';
+import { ListRow, SectionHeading } from '../../components/Rows';
+import { SwipeToDelete } from '../../components/SwipeToDelete';
+import { Glyph } from '../../components/Typography';
+import { formatDay } from '../../rules/times';
+import { useCalls } from '../../store/calls';
+import { useCaller } from '../calls/useCaller';
+
+const CallRow = ({ record, selectedId, onOpen, onDelete }) => {
+  const { t } = useTranslation();
+  const dial = useCalls(state => state.dial);
+  const { name, title } = useCaller(record);
+  const direction = t(`history.directions.${record.direction}`);
+  const open = () => onOpen(record.id);
+  const redial = record.remoteNumber ? () => dial(record.remoteNumber) : open;
+  return (
+    <SwipeToDelete id={record.id} onDelete={() => onDelete(record.id)}>
+      {unlessSwiped => (
+        <ListRow
+          aria-label={[title, direction, ...callFacts(record, t)].join(', ')}
+          leading={<Portrait name={name} />}
+          title={title}
+          selected={record.id === selectedId}
+          onPress={unlessSwiped(redial)}
+          trailing={
+            <Glyph
+              name={
+                record.direction === 'in' ? 'phone-incoming' : 'phone-outgoing'
+              }
+              size={18}
+              color={record.status === 'missed' ? 'negative' : 'inkMuted'}
+            />
+          }
+          actions={
+            <IconButton
+              icon="info"
+              color="accent"
+              label={t('history.details')}
+              onPress={unlessSwiped(open)}
+            />
+          }
+        >
+          <CallFacts record={record} />
+        </ListRow>
+      )}
+    </SwipeToDelete>
+  );
+};
+
+export const HistoryRow = ({ item, ...props }) => {
+  const { i18n } = useTranslation();
+  if (!item.day) return <CallRow record={item} {...props} />;
+  return <SectionHeading>{formatDay(item.day, i18n)}</SectionHeading>;
+};

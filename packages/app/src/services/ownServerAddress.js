@@ -1,0 +1,2 @@
+// A phone learns its server from the user.
+export const ownServerAddress = '';

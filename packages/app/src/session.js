@@ -1,0 +1,54 @@
+import { openAccountStorage } from './services/accountStorage';
+import { openCredentials } from './services/credentials';
+import { createAccount } from './store/account';
+import { FEATURES } from './wiring';
+
+const FAREWELL_LIMIT_MS = 1500;
+
+/** Waits for goodbyes to servers, but not for a dead network. */
+const waitBriefly = promises =>
+  new Promise(resolve => {
+    const timer = setTimeout(resolve, FAREWELL_LIMIT_MS);
+    Promise.allSettled(promises).then(() => resolve(clearTimeout(timer)));
+  });
+
+/** Everything that lives while one account is signed in. */
+export const openSession = (runtime, savedAccount) => {
+  const { adapters } = runtime;
+  const storage = openAccountStorage(adapters.storage);
+  const account = createAccount(savedAccount);
+  const credentials = openCredentials({
+    adapters,
+    storage,
+    account: savedAccount,
+    onRenewed: renewed => account.setState(renewed)
+  });
+  const server = {
+    baseUrl: savedAccount.serverUrl,
+    getToken: credentials.getToken
+  };
+  const renewingServer = { ...server, onDenied: credentials.renew };
+  const closers = [];
+  let isOpen = true;
+
+  const session = {
+    account,
+    credentials,
+    storage,
+    api: adapters.createApi(renewingServer),
+    realtime: adapters.createRealtime(renewingServer),
+    isOpen: () => isOpen,
+    onClose: (...steps) => closers.push(...steps),
+
+    close: async ({ endToken = false } = {}) => {
+      isOpen = false;
+      await Promise.all([storage.close(), credentials.close()]);
+      await waitBriefly([
+        ...closers.splice(0).map(async step => step()),
+        endToken && adapters.createApi(server).post('/auth/logout')
+      ]);
+    }
+  };
+  for (const wire of FEATURES) Object.assign(session, wire(session, runtime));
+  return session;
+};

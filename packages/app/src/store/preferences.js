@@ -1,0 +1,34 @@
+import { createStore } from 'zustand';
+import {
+  createJSONStorage,
+  persist,
+  subscribeWithSelector
+} from 'zustand/middleware';
+
+import { runtimeHook } from '../context';
+import { defaultLanguage } from '../rules/language';
+
+/** The settings that belong to the device and outlast a sign-out. */
+export const createPreferences = ({ storage, locales }) =>
+  createStore(
+    subscribeWithSelector(
+      persist(
+        set => ({
+          language: defaultLanguage(locales),
+          theme: 'system',
+          notifyCalls: true,
+          notifyMessages: true,
+          choose: choices => set(choices)
+        }),
+        {
+          name: 'preferences',
+          version: 1,
+          storage: createJSONStorage(() => storage),
+          // A second browser tab must not touch the storage.
+          skipHydration: true
+        }
+      )
+    )
+  );
+
+export const usePreferences = runtimeHook('preferences');

@@ -1,0 +1,17 @@
+import { scene } from './scenes';
+import { Navigation } from '../src/Navigation';
+
+export default { title: 'Screens/Keypad', component: Navigation };
+
+export const Registered = scene();
+
+export const Offline = scene(({ session }) =>
+  session.account.setState({
+    registrationState: 'offline',
+    registrationReason: 'pbx_unreachable'
+  })
+);
+
+export const MicrophoneDenied = scene(({ session }) =>
+  session.calls.setState({ microphoneAccess: 'denied' })
+);

@@ -1,0 +1,11 @@
+import { scene } from './scenes';
+import { Navigation } from '../src/Navigation';
+
+export default { title: 'Screens/Sign-in', component: Navigation };
+
+const inPhase = phase =>
+  scene(({ runtime }) => runtime.access.setState({ phase }), { signIn: false });
+
+export const Empty = inPhase('signedOut');
+export const OpenInAnotherTab = inPhase('openElsewhere');
+export const FailedToStart = inPhase('broken');
