@@ -1,0 +1,1 @@
+module.exports = require('@jarang/app/app.config.js');

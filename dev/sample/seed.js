@@ -1,0 +1,18 @@
+import { addAccount } from '@jarang/server/src/accounts/queries.js';
+import { accounts } from '@jarang/server/src/accounts/tables.js';
+import { randomUUID } from 'node:crypto';
+
+import { samplePeople } from './people.js';
+
+/** Fills a database that has no accounts yet. */
+export const seedSampleOrganisation = async services => {
+  if ((await services.db.$count(accounts)) > 0) return;
+  await services.db.transaction(async db => {
+    for (const person of samplePeople) {
+      await addAccount(
+        { ...services, db },
+        { ...person, sipSecret: randomUUID() }
+      );
+    }
+  });
+};

@@ -1,0 +1,57 @@
+import { createRuntime } from '@jarang/app/src/runtime';
+
+import { LOGIN, scriptAccount } from './account.js';
+import { createScriptedExchange } from './callEngine.js';
+import { createScriptedDevice } from './device.js';
+import { people, secretOf, sipDetailsOf } from './people.js';
+import { createScriptedServer } from './server.js';
+
+// Each adds its subject's adapters and server answers to the world.
+const SCRIPTS = [scriptAccount];
+
+const lineSettled = account =>
+  new Promise(resolve =>
+    account.subscribe(
+      state => state.registrationState,
+      state => state !== 'connecting' && resolve(),
+      { fireImmediately: true }
+    )
+  );
+
+/** Aziz's phone, his server and his colleagues' phones, all in memory. */
+export const createScriptedWorld = adapters => {
+  const exchange = createScriptedExchange({ secretOf });
+  const server = createScriptedServer();
+  const phoneOf = person => {
+    const engine = exchange.createEngine();
+    engine.register(sipDetailsOf(person));
+    return engine;
+  };
+
+  const world = {
+    exchange,
+    server,
+    phones: { dilnoza: phoneOf(people.dilnoza), olga: phoneOf(people.olga) },
+    adapters: {
+      ...createScriptedDevice(),
+      ...server.adapters,
+      callEngine: exchange.createEngine()
+    },
+
+    /** Starts the real runtime on these adapters. */
+    launch: async ({ signIn = true } = {}) => {
+      const runtime = createRuntime(world.adapters);
+      await runtime.start();
+      if (signIn) {
+        const address = world.adapters.defaultServerAddress;
+        await runtime.signIn({ address, ...LOGIN });
+      }
+      const { session } = runtime.access.getState();
+      if (signIn) await lineSettled(session.account);
+      return { runtime, session };
+    }
+  };
+  for (const script of SCRIPTS) script(world);
+  Object.assign(world.adapters, adapters);
+  return world;
+};
