@@ -1,0 +1,18 @@
+// Runs in Chromium: holds call engines, and a log of what each has emitted.
+import { createSipEngine } from '@jarang/sip';
+
+import { createScriptedExchange } from '../../../dev/scripted/callEngine.js';
+
+const exchange = createScriptedExchange({
+  secretOf: extension => window.secrets[extension]
+});
+
+window.phones = [];
+window.addPhone = kind => {
+  const engine = kind === 'sip' ? createSipEngine() : exchange.createEngine();
+  const log = [];
+  for (const event of ['registration', 'incoming', 'callState']) {
+    engine.on(event, data => log.push({ event, ...data }));
+  }
+  return window.phones.push({ engine, log }) - 1;
+};
