@@ -1,4 +1,5 @@
 import { startEchoPhone } from './echoPhone.js';
+import { startReplying } from './replies.js';
 
 /** Signs a colleague in, so that one window is enough to try Jarang. */
 export const startColleague = async (serverUrl, { username, password }) => {
@@ -12,7 +13,8 @@ export const startColleague = async (serverUrl, { username, password }) => {
     })
   });
   // A developer may have disabled her while trying the admin command.
-  if (!response.ok) return { close: () => {} };
-  const phone = startEchoPhone(await response.json());
-  return { close: phone.unregister };
+  if (!response.ok) return;
+  const login = await response.json();
+  startEchoPhone(login);
+  startReplying(serverUrl, login);
 };

@@ -2,6 +2,7 @@ import { addAccount } from '@jarang/server/src/accounts/queries.js';
 import { accounts } from '@jarang/server/src/accounts/tables.js';
 import { randomUUID } from 'node:crypto';
 
+import { seedConversations } from './conversations.js';
 import { samplePeople } from './people.js';
 
 /** Fills a database that has no accounts yet. */
@@ -15,4 +16,5 @@ export const seedSampleOrganisation = async services => {
       );
     }
   });
+  await seedConversations(services);
 };

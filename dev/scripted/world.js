@@ -2,12 +2,26 @@ import { createRuntime } from '@jarang/app/src/runtime';
 
 import { LOGIN, scriptAccount } from './account.js';
 import { createScriptedExchange } from './callEngine.js';
+import { scriptContacts } from './contacts.js';
 import { createScriptedDevice } from './device.js';
+import { scriptDirectory } from './directory.js';
+import { scriptMessages } from './messages.js';
 import { people, secretOf, sipDetailsOf } from './people.js';
+import { scriptPresence } from './presence.js';
+import { scriptRecordings } from './recordings.js';
 import { createScriptedServer } from './server.js';
+import { scriptTelephony } from './telephony.js';
 
 // Each adds its subject's adapters and server answers to the world.
-const SCRIPTS = [scriptAccount];
+const SCRIPTS = [
+  scriptAccount,
+  scriptDirectory,
+  scriptContacts,
+  scriptRecordings,
+  scriptMessages,
+  scriptPresence,
+  scriptTelephony
+];
 
 const lineSettled = account =>
   new Promise(resolve =>

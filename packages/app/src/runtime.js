@@ -8,6 +8,7 @@ import { isWipeUnfinished, wipe } from './services/wipe';
 import { openSession } from './session';
 import { createAccess } from './store/access';
 import { createDestination } from './store/destination';
+import { createLock } from './store/lock';
 import { createNotices } from './store/notices';
 import { createPreferences } from './store/preferences';
 
@@ -47,6 +48,7 @@ export const createRuntime = adapters => {
     adapters,
     destination: createDestination(),
     i18n,
+    lock: createLock(),
     notices: createNotices(),
     preferences,
 

@@ -3,6 +3,7 @@ import cors from 'cors';
 import express from 'express';
 
 import { authRoutes } from './auth/routes.js';
+import { directoryRoutes } from './directory/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { serveBrowserBuild } from './http/browserBuild.js';
 import {
@@ -11,9 +12,17 @@ import {
   sendErrors
 } from './http/errors.js';
 import { securityHeaders } from './http/securityHeaders.js';
+import { messageRoutes } from './messages/routes.js';
+import { presenceRoutes } from './presence/routes.js';
 
 // Each takes the services, listens to its socket events and gives its routes.
-const FEATURES = [healthRoutes, authRoutes];
+const FEATURES = [
+  healthRoutes,
+  authRoutes,
+  directoryRoutes,
+  messageRoutes,
+  presenceRoutes
+];
 
 const forbidCaching = (request, response, next) => {
   response.set('Cache-Control', 'no-store');

@@ -7,7 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 
 import { Tabs } from './Tabs';
-import { CallDetailsScreen, PreferencesScreen } from '../screens';
+import * as screens from '../screens';
 import { useDestination } from '../store/destination';
 import { useTheme } from '../theme';
 
@@ -15,8 +15,17 @@ const { Navigator, Screen } = createNativeStackNavigator();
 
 const SCREENS = {
   Tabs,
-  CallDetails: CallDetailsScreen,
-  Preferences: PreferencesScreen
+  CallDetails: screens.CallDetailsScreen,
+  Categories: screens.CategoriesScreen,
+  Contact: screens.ContactScreen,
+  ContactEditor: screens.ContactEditorScreen,
+  Employee: screens.EmployeeScreen,
+  NewMessage: screens.NewMessageScreen,
+  Preferences: screens.PreferencesScreen,
+  Recordings: screens.RecordingsScreen,
+  TemplateEditor: screens.TemplateEditorScreen,
+  Templates: screens.TemplatesScreen,
+  Thread: screens.ThreadScreen
 };
 
 const navigationTheme = ({ isDark, colors }) => ({

@@ -5,24 +5,37 @@ import { useTranslation } from 'react-i18next';
 import { AccountHeader } from './AccountHeader';
 import { Concealable, Page } from '../components/Panes';
 import { TabBar } from '../components/TabBar';
-import { HistoryScreen, KeypadScreen } from '../screens';
+import {
+  ContactsScreen,
+  DirectoryScreen,
+  HistoryScreen,
+  KeypadScreen,
+  MessagesScreen
+} from '../screens';
 import { MicrophoneBanner } from '../screens/calls/MicrophoneBanner';
+import { useUnreadCount } from '../screens/messages/useUnreadCount';
 
 const { Navigator, Screen } = createBottomTabNavigator();
 
 const TABS = [
   { name: 'Keypad', icon: 'grid', component: KeypadScreen },
-  { name: 'History', icon: 'clock', component: HistoryScreen }
+  { name: 'History', icon: 'clock', component: HistoryScreen },
+  { name: 'Directory', icon: 'book-open', component: DirectoryScreen },
+  { name: 'Messages', icon: 'message-square', component: MessagesScreen },
+  { name: 'Contacts', icon: 'users', component: ContactsScreen }
 ];
 
 const AppTabBar = ({ state, navigation }) => {
   const { t } = useTranslation();
+  const count = useUnreadCount();
+  const unread = { count, countLabel: t('common.unread', { count }) };
   return (
     <TabBar
       tabs={TABS.map(({ name, icon }) => ({
         name,
         icon,
-        label: t(`common.tabs.${name}`)
+        label: t(`common.tabs.${name}`),
+        ...(name === 'Messages' && unread)
       }))}
       current={state.routes[state.index].name}
       onSelect={name => navigation.navigate(name)}

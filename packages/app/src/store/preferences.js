@@ -18,6 +18,7 @@ export const createPreferences = ({ storage, locales }) =>
           theme: 'system',
           notifyCalls: true,
           notifyMessages: true,
+          doNotDisturb: false,
           choose: choices => set(choices)
         }),
         {

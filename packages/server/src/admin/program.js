@@ -1,9 +1,10 @@
 import { Command } from 'commander';
 
 import { addAccountCommands } from './accountCommands.js';
+import { addImportCommand } from './importCommand.js';
 import { openDatabase } from '../db/connect.js';
 
-const COMMAND_GROUPS = [addAccountCommands];
+const COMMAND_GROUPS = [addAccountCommands, addImportCommand];
 
 /** Settings are read late, so that `--help` works without them. */
 export const runAdmin = async readConfig => {

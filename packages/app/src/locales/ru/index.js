@@ -1,8 +1,27 @@
 import account from './account.json';
 import calls from './calls.json';
 import common from './common.json';
+import contacts from './contacts.json';
+import directory from './directory.json';
 import history from './history.json';
 import keypad from './keypad.json';
+import messages from './messages.json';
+import presence from './presence.json';
+import recordings from './recordings.json';
 import settings from './settings.json';
+import telephony from './telephony.json';
 
-export default [account, calls, common, history, keypad, settings];
+export default [
+  account,
+  calls,
+  common,
+  contacts,
+  directory,
+  history,
+  keypad,
+  messages,
+  presence,
+  recordings,
+  settings,
+  telephony
+];
