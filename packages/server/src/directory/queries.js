@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { directoryClock, employees } from './tables.js';
+import { directoryVersions, employees } from './tables.js';
 
 export const publicEmployeeColumns = {
   id: employees.id,
@@ -19,13 +19,13 @@ export const publicEmployeeColumns = {
  */
 export const changeDirectory = (db, change) =>
   db.transaction(async tx => {
+    // Versions must commit in order, or a cursor would step over a slow one.
+    await tx.execute(
+      sql`select pg_advisory_xact_lock(hashtext('jarang directory'))`
+    );
     const [{ version }] = await tx
-      .insert(directoryClock)
-      .values({ version: 1 })
-      .onConflictDoUpdate({
-        target: directoryClock.only,
-        set: { version: sql`${directoryClock.version} + 1` }
-      })
+      .insert(directoryVersions)
+      .values({})
       .returning();
     return change(tx, { version, updatedAt: new Date() });
   });

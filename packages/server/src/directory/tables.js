@@ -34,8 +34,11 @@ export const employees = pgTable(
   ]
 );
 
-/** One row. Its lock makes versions commit in order. */
-export const directoryClock = pgTable('directory_clock', {
-  only: boolean().primaryKey().default(true),
-  version: bigint({ mode: 'number' }).notNull()
+/**
+ * A row for each change. A restored backup hands out lost version numbers
+ * again, so a cursor names its version by the mark, which never repeats.
+ */
+export const directoryVersions = pgTable('directory_versions', {
+  version: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+  mark: uuid().notNull().unique().defaultRandom()
 });
