@@ -19,9 +19,10 @@ CREATE TABLE "devices" (
 	CONSTRAINT "devices_token_hash" UNIQUE("token_hash")
 );
 --> statement-breakpoint
-CREATE TABLE "directory_clock" (
-	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
-	"version" bigint NOT NULL
+CREATE TABLE "directory_versions" (
+	"version" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "directory_versions_version_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"mark" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "directory_versions_mark_unique" UNIQUE("mark")
 );
 --> statement-breakpoint
 CREATE TABLE "employees" (
