@@ -16,6 +16,24 @@ export const people = {
   olga: person('2042', 'Ольга Петрова', 'Yuridik boʻlim', 'Maslahatchi')
 };
 
+/** In the directory, with no phone on the scripted exchange. */
+export const otherStaff = [
+  person('2101', 'Sardor Xoʻjayev', 'Axborot texnologiyalari', 'Muhandis'),
+  person('2102', 'Қодиров Улуғбек', 'Buxgalteriya', 'Hisobchi'),
+  person(
+    '2118',
+    'Abdurahmonxoʻjayeva Gulchehrabonu',
+    'Xalqaro hamkorlik va investitsiyalar boshqarmasi',
+    'Boshqarma boshligʻining birinchi oʻrinbosari'
+  ),
+  {
+    ...person('2900', 'Qorovulxona', 'Xavfsizlik xizmati', ''),
+    phones: [],
+    email: null,
+    hasAccount: false
+  }
+];
+
 export const secretOf = extension =>
   Object.values(people).some(someone => someone.extension === extension) &&
   `secret-${extension}`;

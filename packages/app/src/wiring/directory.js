@@ -1,1 +1,36 @@
-export const wireDirectory = () => ({});
+import { identifyCaller } from '../rules/callerName';
+import { openDirectoryCache } from '../services/directoryCache';
+import { fetchDirectoryChanges } from '../services/directoryFeed';
+import { createBookmarks } from '../store/bookmarks';
+import { createDirectory } from '../store/directory';
+
+export const wireDirectory = (session, { notices }) => {
+  const { account, realtime, storage } = session;
+  const getDialPlan = () => account.getState().dialPlan;
+
+  const directory = createDirectory({
+    cache: openDirectoryCache(storage),
+    fetchChanges: since => fetchDirectoryChanges(session, since),
+    getDialPlan
+  });
+  const bookmarks = createBookmarks({
+    storage,
+    onFailure: notices.getState().showFailure
+  });
+  const { load, refresh } = directory.getState();
+  load();
+  bookmarks.getState().load();
+  session.onClose(
+    realtime.on('connect', refresh),
+    realtime.on('directory:changed', refresh)
+  );
+
+  const nameCaller = call =>
+    identifyCaller(call, {
+      findByNumber: directory.getState().findByNumber,
+      contacts: session.contacts.getState().contacts,
+      dialPlan: getDialPlan()
+    }).name;
+
+  return { directory, bookmarks, nameCaller };
+};

@@ -1,10 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-/** The other party of a call or CallRecord: `name` if known, and a `title`. */
-export const useCaller = ({ remoteName, remoteNumber }) => {
+import { identifyCaller } from '../../rules/callerName';
+import { useAccount } from '../../store/account';
+import { useContacts } from '../../store/contacts';
+import { useDirectory } from '../../store/directory';
+
+/**
+ * The other party of a call or CallRecord: a `title`, and their `name`,
+ * `employee` and `contact` where known.
+ */
+export const useCaller = call => {
   const { t } = useTranslation();
-  return {
-    name: remoteName,
-    title: remoteName || remoteNumber || t('calls.unknownCaller')
-  };
+  const caller = identifyCaller(call, {
+    findByNumber: useDirectory(state => state.findByNumber),
+    contacts: useContacts(state => state.contacts),
+    dialPlan: useAccount(account => account.dialPlan)
+  });
+  const title = caller.name || call.remoteNumber || t('calls.unknownCaller');
+  return { ...caller, title };
 };
