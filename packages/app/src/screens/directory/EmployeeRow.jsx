@@ -1,0 +1,26 @@
+import { PresencePortrait, usePresenceWord } from './PresencePortrait';
+import { ListRow } from '../../components/Rows';
+import { Caption } from '../../components/Typography';
+
+/** `verb` starts the row's spoken name, and `mark` follows the extension. */
+export const EmployeeRow = ({ employee, verb, mark, ...props }) => {
+  const { id, fullName, position, department, extension } = employee;
+  const presence = usePresenceWord(id);
+  return (
+    <ListRow
+      aria-label={[verb, fullName, position, department, extension, presence]
+        .filter(Boolean)
+        .join(', ')}
+      leading={<PresencePortrait employeeId={id} name={fullName} />}
+      title={fullName}
+      subtitle={[position, department].filter(Boolean).join(' · ')}
+      trailing={
+        <>
+          <Caption>{extension}</Caption>
+          {mark}
+        </>
+      }
+      {...props}
+    />
+  );
+};
