@@ -17,6 +17,7 @@ export const employeeFields = {
       /^[\p{L}\d._@'-]+$/u,
       "username may hold only letters, digits and . _ @ ' -"
     ),
+  personnelNumber: trimmedText().label('personnel number').max(64),
   fullName: trimmedText().label('name').max(MAX_LABEL_LENGTH),
   department: trimmedText().max(MAX_LABEL_LENGTH),
   position: trimmedText().max(MAX_LABEL_LENGTH),

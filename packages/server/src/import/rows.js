@@ -1,0 +1,82 @@
+import { Refusal } from '@jarang/shared/errors.js';
+
+import { badRow, cleanCell } from './cells.js';
+import { readExtensions, readPerson, readSecret } from './person.js';
+import { isPbxExport } from './table.js';
+
+const PERSON_CLASS = /(?:^|;)(?:user|contact|\w*person)$/i;
+
+const isFilled = cell => cell.trim() !== '';
+
+/** A header repeated on each page, or a computer or group of a domain. */
+const isAboutNobody = ({ cells }, { header, columns }) => {
+  const objectClass = cells[columns.objectClass?.[0]]?.trim();
+  if (objectClass && !PERSON_CLASS.test(objectClass)) return true;
+  const repeats = (cell, index) => cell === header[index] && isFilled(cell);
+  return cells.filter(repeats).length >= 2;
+};
+
+/** The text of a row such as "Finance", alone across the table, or null. */
+const headingOf = ({ cells, spansColumns }, { columns }) => {
+  const index = cells.findIndex(isFilled);
+  if (index !== cells.findLastIndex(isFilled)) return null;
+  const isPersonal = Object.entries(columns).some(
+    ([field, indexes]) => field !== 'department' && indexes.includes(index)
+  );
+  return spansColumns || !isPersonal ? cleanCell(cells[index]) : null;
+};
+
+const readLine = (cells, { columns }) => {
+  const [extension] = readExtensions(cells, columns) ?? [];
+  if (!extension) throw badRow('there is no extension');
+  return { extension, sipSecret: readSecret(cells, columns) };
+};
+
+const readEmployee = (cells, { columns }, { country, heading }) => {
+  const person =
+    heading && !columns.department
+      ? readPerson(
+          { ...cells, heading },
+          { ...columns, department: ['heading'] },
+          country
+        )
+      : readPerson(cells, columns, country);
+  if (cells.filter(isFilled).length > 1) return person;
+  throw badRow(`there is nothing beside "${person.fullName}"`);
+};
+
+const readRow = ({ cells }, table, context) => {
+  try {
+    if (cells.findLastIndex(isFilled) >= table.header.length) {
+      throw badRow(
+        'there are more cells than headers; quote a cell that holds the separator'
+      );
+    }
+    const read = isPbxExport(table) ? readLine : readEmployee;
+    return { values: read(cells, table, context) };
+  } catch (error) {
+    if (error instanceof Refusal) return { fault: error.message };
+    throw error;
+  }
+};
+
+/** Gives `{ place, cells }` for each row, with its `values` or its `fault`. */
+export const readRows = (table, { country, namesSheet }) => {
+  const rows = [];
+  const start = namesSheet ? `${table.name}, line` : 'Line';
+  let heading;
+  for (const row of table.rows) {
+    if (isAboutNobody(row, table)) continue;
+    const text = headingOf(row, table);
+    if (text === null) {
+      rows.push({
+        place: `${start} ${row.line}`,
+        cells: row.cells,
+        ...readRow(row, table, { country, heading })
+      });
+    } else if (/\p{L}/u.test(text)) {
+      heading = text;
+    }
+  }
+  return rows;
+};
