@@ -1,1 +1,7 @@
-export const createTelephonyAdapters = () => ({});
+import { battery } from './battery';
+import { createCallAudio } from './callAudio';
+
+export const createTelephonyAdapters = () => ({
+  battery,
+  callAudio: createCallAudio()
+});
