@@ -1,9 +1,13 @@
-import { scene } from './scenes';
+import { onTab, scene } from './scenes';
 import { Navigation } from '../src/Navigation';
 
 export default { title: 'Screens/Keypad', component: Navigation };
 
 export const Registered = scene();
+
+export const Suggestions = onTab('Keypad', () => ({ number: '21' }));
+
+export const BadNumber = onTab('Keypad', () => ({ number: '20a5' }));
 
 export const Offline = scene(({ session }) =>
   session.account.setState({

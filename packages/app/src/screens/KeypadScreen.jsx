@@ -1,8 +1,11 @@
-import { numberFault, stripNumber } from '@jarang/shared/numbers.js';
-import { useState } from 'react';
+import { numberFault } from '@jarang/shared/numbers.js';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Shelf } from './keypad/Shelf';
+import { Suggestions } from './keypad/Suggestions';
+import { useTypedNumber } from './keypad/useTypedNumber';
 import { IconButton } from '../components/Controls';
 import { BareInput } from '../components/Fields';
 import { HandsetKey, PhoneKeys } from '../components/Keys';
@@ -17,29 +20,55 @@ import { size, space, themedStyles } from '../theme';
 const lastDialled = ({ records }) =>
   records.find(record => record.direction === 'out')?.remoteNumber ?? '';
 
-export const KeypadScreen = () => {
+export const KeypadScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [number, setNumber] = useState('');
   const dial = useCalls(state => state.dial);
+  const prepare = useCalls(state => state.prepare);
   const previous = useHistory(lastDialled);
   const lineFault = useAccount(account => account.registrationReason);
   const isRegistered = useAccount(
     account => account.registrationState === 'registered'
   );
+  const { number, replace, append, erase } = useTypedNumber({
+    navigation,
+    route,
+    onEnter: () => submit()
+  });
   const fault = number === '' ? null : numberFault(number);
   const canCall = isRegistered && !fault;
+  const isDialling = canCall && number !== '';
 
-  const append = key => setNumber(typed => typed + key);
-  const call = async () => {
+  useEffect(() => {
+    if (isDialling) prepare?.();
+  }, [number, isDialling, prepare]);
+
+  const call = async target => {
+    if (await dial(target)) replace('');
+  };
+  const submit = () => {
+    if (!canCall) return;
     // As on a desk phone, Call with no number brings the last one back.
-    if (number === '') setNumber(previous);
-    else if (await dial(number)) setNumber('');
+    if (number === '') replace(previous);
+    else call(number);
   };
 
   return (
     <Column centered style={styles.keypad}>
-      {lineFault && <Banner text={t(`calls.lineFaults.${lineFault}`)} />}
+      <Shelf
+        renderRows={count =>
+          isDialling && (
+            <Suggestions typed={number} count={count} onPick={call} />
+          )
+        }
+      >
+        {lineFault && <Banner text={t(`calls.lineFaults.${lineFault}`)} />}
+        {fault && (
+          <Caption role="alert" color="negative" centered>
+            {t(`refusals.${fault}`)}
+          </Caption>
+        )}
+      </Shelf>
       <View style={styles.numberRow}>
         <BareInput
           aria-label={t('keypad.number')}
@@ -47,8 +76,8 @@ export const KeypadScreen = () => {
           inputMode="none"
           autoCorrect={false}
           value={number}
-          onChangeText={text => setNumber(stripNumber(text))}
-          onSubmitEditing={() => canCall && call()}
+          onChangeText={replace}
+          onSubmitEditing={submit}
           style={[styles.number, number.length > 10 && styles.longNumber]}
         />
         <IconButton
@@ -56,17 +85,20 @@ export const KeypadScreen = () => {
           color="inkMuted"
           label={t('keypad.erase')}
           disabled={number === ''}
-          onPress={() => setNumber(typed => typed.slice(0, -1))}
-          onLongPress={() => setNumber('')}
+          onPress={erase}
+          onLongPress={() => replace('')}
         />
       </View>
-      {fault && (
-        <Caption role="alert" color="negative" centered>
-          {t(`refusals.${fault}`)}
-        </Caption>
-      )}
       <PhoneKeys onKey={append} onPlus={() => append('+')} />
-      <HandsetKey label={t('calls.call')} disabled={!canCall} onPress={call} />
+      <View style={styles.callRow}>
+        <View style={styles.beside} />
+        <HandsetKey
+          label={t('calls.call')}
+          disabled={!canCall}
+          onPress={submit}
+        />
+        <View style={styles.beside} />
+      </View>
     </Column>
   );
 };
@@ -87,5 +119,11 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.divider
   },
   number: { marginLeft: size.touch, fontSize: 28, textAlign: 'center' },
-  longNumber: { marginLeft: 0, fontSize: 20 }
+  longNumber: { marginLeft: 0, fontSize: 20 },
+  callRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between'
+  },
+  beside: { width: '33.3%', alignItems: 'center' }
 }));

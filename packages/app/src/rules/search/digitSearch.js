@@ -13,6 +13,11 @@ const SIGNIFICANT_DIGITS = 9;
 
 export const digitsOf = number => number.replace(/\D/g, '');
 
+const significant = typed => digitsOf(typed).slice(-SIGNIFICANT_DIGITS);
+
+export const phoneHas = (phone, typed) =>
+  typed.length >= RUN_LENGTH && phone.includes(significant(typed));
+
 const runsOf = digits => {
   const runs = [];
   for (let end = RUN_LENGTH; end <= digits.length; end++) {
@@ -41,7 +46,7 @@ export function* buildDigitSearch(items, describe) {
     byLetters: digits => pick(spansOf(LETTERS + digits), items),
 
     byPhone: typed => {
-      const digits = typed.slice(-SIGNIFICANT_DIGITS);
+      const digits = significant(typed);
       const rarest = minBy(runsOf(digits).map(spansOf), countRows) ?? [];
       const candidates = pick(rarest, items);
       if (digits.length === RUN_LENGTH) return candidates;

@@ -1,0 +1,36 @@
+import { stripNumber } from '@jarang/shared/numbers.js';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { onLooseKeys } from './looseKeys';
+import { useIsConcealed } from '../../components/Panes';
+
+/** The Keypad's number, which a link or a computer's keyboard may also fill. */
+export const useTypedNumber = ({ navigation, route, onEnter }) => {
+  const [number, setNumber] = useState('');
+  const isConcealed = useIsConcealed();
+  const enter = useEffectEvent(onEnter);
+  const [edits] = useState({
+    replace: text => setNumber(stripNumber(text)),
+    append: text => setNumber(typed => typed + stripNumber(text)),
+    erase: () => setNumber(typed => typed.slice(0, -1))
+  });
+
+  const linked = route.params?.number;
+  useEffect(() => {
+    if (!linked) return;
+    edits.replace(linked);
+    // So that the same link works a second time.
+    navigation.setParams({ number: undefined });
+  }, [linked, edits, navigation]);
+
+  useEffect(() => {
+    if (isConcealed) return;
+    return onLooseKeys({
+      onText: edits.append,
+      onErase: edits.erase,
+      onEnter: () => enter()
+    });
+  }, [isConcealed, edits]);
+
+  return { number, ...edits };
+};
