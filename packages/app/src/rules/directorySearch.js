@@ -22,6 +22,13 @@ const describeContact = contact => {
   };
 };
 
+const describeLabel = ({ label }) => ({
+  name: label,
+  details: [],
+  extensions: [],
+  phones: []
+});
+
 const merge = (...lists) => {
   const filled = lists.filter(list => list.length > 0);
   return filled.length === 1 ? filled[0] : [...new Set([].concat(...filled))];
@@ -36,14 +43,13 @@ function* buildSearch(unsorted, describe) {
     search: query => {
       const number = stripNumber(query);
       if (!/^\+?\d+$/.test(number)) return byWords(query);
-      if (number.startsWith('+')) return byPhone(number.slice(1));
+      if (number.startsWith('+')) return byPhone(number);
       return merge(byExtension(number), byWords(query), byPhone(number));
     },
 
     /** What keypad presses may mean: extensions, then names, then phones. */
     suggest: number => {
       if (!/^\+?\d+$/.test(number)) return [];
-      if (number.startsWith('+')) return byPhone(number.slice(1));
       return merge(byExtension(number), byLetters(number), byPhone(number));
     }
   };
@@ -56,3 +62,7 @@ export const createDirectorySearch = employees =>
 /** The same search, at once: personal contacts are few. */
 export const createContactSearch = contacts =>
   runAtOnce(buildSearch(contacts, describeContact));
+
+/** The same search for choices with a `label`, such as departments. */
+export const createLabelSearch = choices =>
+  runInSlices(buildSearch(choices, describeLabel));

@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
 import { sessionHook } from '../context';
-import { buildLookups } from '../rules/directoryLists';
+import { buildLookups } from '../rules/directoryLookups';
 import { createDirectorySearch } from '../rules/directorySearch';
 import { runInSlices } from '../rules/slices';
 
@@ -18,17 +18,21 @@ export const createDirectory = ({ cache, fetchChanges, getDialPlan }) =>
       let cursor;
       let lastRefresh = null;
 
-      const show = async employees => {
+      const show = async ({ employees, updatedAt }) => {
         set(await runInSlices(buildLookups(employees, getDialPlan())));
-        set({ employees, ...(await createDirectorySearch(employees)) });
+        set({
+          employees,
+          updatedAt,
+          ...(await createDirectorySearch(employees))
+        });
       };
 
       const load = async () => {
         // A copy that cannot be read is fetched again.
         const copy = await cache.load().catch(() => null);
-        if (copy) await show(copy.employees);
+        if (copy) await show(copy);
         cursor = copy?.cursor;
-        set({ status: 'ready', updatedAt: copy?.updatedAt ?? null });
+        set({ status: 'ready' });
       };
 
       const update = async () => {
@@ -39,10 +43,10 @@ export const createDirectory = ({ cache, fetchChanges, getDialPlan }) =>
           throw failure;
 
         const updatedAt = failure ? get().updatedAt : new Date().toISOString();
-        const rows = await cache.save({ ...fetched, updatedAt });
+        const employees = await cache.save({ ...fetched, updatedAt });
         cursor = fetched.cursor;
-        if (rows) await show(rows);
-        set({ updatedAt });
+        if (employees) await show({ employees, updatedAt });
+        else set({ updatedAt });
         if (failure) throw failure;
       };
 
@@ -52,7 +56,7 @@ export const createDirectory = ({ cache, fetchChanges, getDialPlan }) =>
           () => null,
           error => error
         );
-        set({ isRefreshing: false, failure });
+        set({ isRefreshing: false });
         return failure;
       };
 
@@ -61,7 +65,6 @@ export const createDirectory = ({ cache, fetchChanges, getDialPlan }) =>
         employees: [],
         updatedAt: null,
         isRefreshing: false,
-        failure: null,
         find: () => undefined,
         findByNumber: () => undefined,
         search: () => [],

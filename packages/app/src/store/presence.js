@@ -1,10 +1,10 @@
+import { MAX_FOLLOWED, PRESENCE_EVENTS } from '@jarang/shared/presence.js';
 import pick from 'lodash/pick';
 import throttle from 'lodash/throttle';
 import { createStore } from 'zustand';
 
 import { sessionHook } from '../context';
 
-const MAX_FOLLOWED = 200;
 // Scrolling changes who is on screen with every frame.
 const ASK_EVERY_MS = 250;
 
@@ -21,7 +21,7 @@ export const createPresence = ({ realtime }) =>
       () => {
         if (!realtime.isConnected()) return;
         followed = [...viewers.keys()].slice(-MAX_FOLLOWED);
-        realtime.request('presence:follow', { ids: followed }).then(
+        realtime.request(PRESENCE_EVENTS.follow, { ids: followed }).then(
           reply => take(reply.states),
           () => set({ states: {} })
         );

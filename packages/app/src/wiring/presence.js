@@ -1,3 +1,5 @@
+import { PRESENCE_EVENTS } from '@jarang/shared/presence.js';
+
 import { createPresence } from '../store/presence';
 
 export const wirePresence = (session, { preferences }) => {
@@ -7,16 +9,18 @@ export const wirePresence = (session, { preferences }) => {
   let published = null;
 
   const ownState = () => {
-    if (preferences.getState().doNotDisturb) return 'dnd';
     const isTalking = call => call.state !== 'incoming';
-    return calls.getState().calls.some(isTalking) ? 'on_call' : 'available';
+    if (calls.getState().calls.some(isTalking)) return 'on_call';
+    return preferences.getState().doNotDisturb ? 'dnd' : 'available';
   };
 
   const publish = () => {
     const state = ownState();
     if (state === published || !realtime.isConnected()) return;
     published = state;
-    realtime.request('presence:set', { state }).catch(() => (published = null));
+    realtime
+      .request(PRESENCE_EVENTS.set, { state })
+      .catch(() => (published = null));
   };
 
   session.onClose(
@@ -26,7 +30,7 @@ export const wirePresence = (session, { preferences }) => {
       resume();
     }),
     realtime.on('disconnect', suspend),
-    realtime.on('presence:changed', ({ states }) => take(states)),
+    realtime.on(PRESENCE_EVENTS.changed, ({ states }) => take(states)),
     calls.subscribe(publish),
     preferences.subscribe(publish),
     suspend
