@@ -8,8 +8,10 @@ export const withoutQuery = error =>
 export const isDatabaseDown = error => {
   const { code = '', message = '' } = withoutQuery(error);
   return (
-    /^(ECONN|EPIPE|ETIMEDOUT|08|53300|57P0)/.test(code) ||
-    /^(Connection terminated|timeout exceeded|Client has encountered)/.test(
+    /^(ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|08|3D000|53300|57P0)/.test(
+      code
+    ) ||
+    /^(Connection terminated|timeout exceeded|Query read timeout|Client (has encountered|was closed))/.test(
       message
     )
   );
