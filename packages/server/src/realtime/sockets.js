@@ -35,3 +35,11 @@ export const createSocketServer = ({ db, config, logger }) => {
   io.on('connection', socket => socket.join(userRoom(socket.data.user.id)));
   return io;
 };
+
+/** The user's sockets in this process. */
+export const socketsOf = (io, userId) => {
+  const { adapter, sockets } = io.of('/');
+  return [...(adapter.rooms.get(userRoom(userId)) ?? [])].map(id =>
+    sockets.get(id)
+  );
+};

@@ -1,0 +1,150 @@
+import { INBOX_ID, SENT_ID } from '@jarang/shared/messages.js';
+import { sql } from 'drizzle-orm';
+
+import { categories, changes, copies, mailboxes, messages } from './tables.js';
+import { given, prepareSteps } from '../db/steps.js';
+
+const userId = given('userId', 'uuid');
+const before = given('before', 'bigint');
+
+export const PAGE_SIZES = { threads: 30, history: 50, changes: 200 };
+
+// Written into the statement: a limit in a parameter makes each run plan anew.
+const limitOf = size => sql.raw(`limit ${size}`);
+
+export const isoTime = column =>
+  sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/** The Message for the copy `c`. */
+const message = sql`(
+  select json_build_object(
+    'id', id, 'threadId', thread_id, 'senderId', sender_id,
+    'recipientIds', recipient_ids, 'body', body, 'order', ordinal,
+    'sentAt', ${isoTime(sql`sent_at`)}, 'read', c.read,
+    'readByOthers', c.read_by_others, 'categoryId', c.category_id,
+    'forwardedFromId', forwarded_from_id,
+    'originalSenderId', original_sender_id, 'state', 'sent'
+  )
+  from ${messages} where id = c.message_id
+)`;
+
+/** The user's copy of a message, if they are a participant. */
+export const copyOf = messageId => sql`(
+  select * from ${copies}
+  where user_id = ${userId} and (thread_id, ordinal) =
+    (select thread_id, ordinal from ${messages} where id = ${messageId})
+  limit 1
+)`;
+
+/** The Thread for `t`, which has a thread_id and the message_id of any in it. */
+const thread = sql`json_build_object(
+  'id', t.thread_id,
+  'participantIds', array(
+    select unnest(recipient_ids || sender_id)
+    from ${messages} where id = t.message_id order by 1
+  ),
+  'unreadCount', (
+    select count(*) from ${copies}
+    where user_id = ${userId} and thread_id = t.thread_id and not read
+  ),
+  'latest', (
+    select json_object_agg(c.category_id, ${message})
+    from tabs, lateral (
+      select * from ${copies}
+      where user_id = ${userId} and category_id = tabs.id
+        and thread_id = t.thread_id
+      order by ordinal desc limit 1
+    ) c
+  )
+)`;
+
+const tabs = sql`
+  select id from ${categories} where user_id = ${userId}
+  union all values (${INBOX_ID}::uuid), (${SENT_ID}::uuid)`;
+
+const mailbox = sql`
+  select coalesce(version, 0) as version, coalesce(stamp, 0) as stamp,
+    coalesce(lists_tag, 0) as "listsTag",
+    (
+      select coalesce(json_object_agg(category_id, count), '{}') from (
+        select category_id, count(*) from ${copies}
+        where user_id = ${userId} and not read group by category_id
+      ) unread
+    ) as "unreadCounts"
+  from (select) one left join ${mailboxes} on user_id = ${userId}`;
+
+// Hops through the index from one thread's newest copy to the next thread's, so
+// the work grows with a user's threads and not with their messages.
+const threadListSteps = isListed => {
+  const newestCopy = inThreads => sql`(
+    select thread_id, ordinal, message_id from ${copies}
+    where user_id = ${userId} and ${isListed} and ${inThreads}
+    order by thread_id desc, ordinal desc limit 1
+  )`;
+  return {
+    tabs,
+    mailbox,
+    page: sql`
+      with recursive newest as (
+        ${newestCopy(sql`true`)}
+        union all
+        select next.* from newest,
+          lateral ${newestCopy(sql`thread_id < newest.thread_id`)} next
+      )
+      select * from newest where ordinal < ${before}
+      order by ordinal desc ${limitOf(PAGE_SIZES.threads + 1)}`,
+    reply: sql`
+      select *, array(select ${thread} from page t order by ordinal desc) as threads
+      from mailbox`
+  };
+};
+
+const CHANGE_STEPS = {
+  tabs,
+  mailbox,
+  known: sql`
+    select coalesce(max(version), 0) as since from ${changes}
+    where user_id = ${userId} and version = ${given('version', 'bigint')}
+      and stamp = ${given('stamp', 'int')}`,
+  page: sql`
+    select c.*, change.stamp
+    from ${changes} change
+    join lateral ${copyOf(sql`change.message_id`)} c on c.version <= change.version
+    where change.user_id = ${userId}
+      and change.version > (select since from known)
+    order by change.version ${limitOf(PAGE_SIZES.changes)}`,
+  reply: sql`
+    select mailbox.*, since,
+      (
+        select json_build_object('version', version, 'stamp', stamp)
+        from page order by version desc limit 1
+      ) as last,
+      array(select ${message} from page c order by ordinal) as messages,
+      array(
+        select ${thread} from (select distinct on (thread_id) * from page) t
+      ) as threads
+    from mailbox, known`
+};
+
+/** Each is one statement, so its counts, messages and cursor agree. */
+export const prepareQueries = db => ({
+  selectChanges: prepareSteps(db, 'select_changes', CHANGE_STEPS),
+  selectThreads: prepareSteps(db, 'select_threads', threadListSteps(sql`true`)),
+  selectCategory: prepareSteps(
+    db,
+    'select_category',
+    threadListSteps(sql`category_id = ${given('categoryId', 'uuid')}`)
+  ),
+  selectHistory: prepareSteps(db, 'select_history', {
+    page: sql`
+      select ${message} as message from (
+        select * from ${copies}
+        where user_id = ${userId} and thread_id = ${given('threadId', 'uuid')}
+          and ordinal < ${before}
+        order by ordinal desc ${limitOf(PAGE_SIZES.history + 1)}
+      ) c order by ordinal`
+  }),
+  selectMessage: prepareSteps(db, 'select_message', {
+    found: sql`select ${message} as message from ${copyOf(given('id', 'uuid'))} c`
+  })
+});
