@@ -40,6 +40,64 @@ CREATE TABLE "employees" (
 	CONSTRAINT "employees_personnel_number" UNIQUE("personnel_number")
 );
 --> statement-breakpoint
+CREATE TABLE "categories" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "categories_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "mailbox_changes" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"message_id" uuid NOT NULL,
+	"stamp" integer NOT NULL,
+	CONSTRAINT "mailbox_changes_user_id_version_pk" PRIMARY KEY("user_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "message_copies" (
+	"user_id" uuid NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"ordinal" bigint NOT NULL,
+	"version" bigint NOT NULL,
+	"message_id" uuid NOT NULL,
+	"category_id" uuid NOT NULL,
+	"read" boolean NOT NULL,
+	"read_by_others" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "message_copies_user_id_thread_id_ordinal_pk" PRIMARY KEY("user_id","thread_id","ordinal")
+);
+--> statement-breakpoint
+CREATE TABLE "mailboxes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	"stamp" integer DEFAULT 0 NOT NULL,
+	"previous_stamp" integer DEFAULT 0 NOT NULL,
+	"lists_tag" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"ordinal" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"sent_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"forwarded_from_id" uuid,
+	"original_sender_id" uuid,
+	"recipient_ids" uuid[] NOT NULL,
+	"body" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "templates" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "templates_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now(),
@@ -48,5 +106,10 @@ CREATE TABLE "socket_io_attachments" (
 --> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_id_employees_id_fk" FOREIGN KEY ("id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_employees_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_user_id_employees_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mailboxes" ADD CONSTRAINT "mailboxes_user_id_employees_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "templates" ADD CONSTRAINT "templates_user_id_employees_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "employees_version" ON "employees" USING btree ("version","id");--> statement-breakpoint
-CREATE INDEX "employees_extension" ON "employees" USING btree ("extension");
+CREATE INDEX "employees_extension" ON "employees" USING btree ("extension");--> statement-breakpoint
+CREATE INDEX "message_copies_category" ON "message_copies" USING btree ("user_id","category_id","thread_id","ordinal");--> statement-breakpoint
+CREATE INDEX "message_copies_unread" ON "message_copies" USING btree ("user_id","thread_id","ordinal") WHERE not read;
