@@ -44,6 +44,7 @@ export const createScriptedServer = () => {
         close: () => setConnected(false),
         isConnected: () => isConnected,
         on: events.on,
+        onPing: listener => events.on('ping', listener),
         request: ask
       })
     }

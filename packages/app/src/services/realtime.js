@@ -53,6 +53,14 @@ export const createRealtime = ({ baseUrl, getToken, onDenied }) => {
       };
     },
 
+    /** The server's pings go on while a sleeping phone's timers stall. */
+    onPing: listener => {
+      socket.io.on('ping', listener);
+      return () => {
+        socket.io.off('ping', listener);
+      };
+    },
+
     /** Gives the acknowledgement, or throws a Refusal. */
     request: async (event, payload) => {
       // Socket.IO would keep the event, and send it when nobody expects it.

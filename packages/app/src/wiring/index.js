@@ -7,6 +7,7 @@ import { wirePresence } from './presence';
 import { wireRecordings } from './recordings';
 import { wireServerLink } from './serverLink';
 import { wireTelephony } from './telephony';
+import { wireVoicemail } from './voicemail';
 
 /**
  * Each is called as `wire(session, runtime)` and gives the stores that it adds
@@ -20,6 +21,7 @@ export const FEATURES = [
   wireMessages,
   wirePresence,
   wireTelephony,
+  wireVoicemail,
   wireLine,
   wireServerLink
 ];

@@ -10,6 +10,7 @@ import presence from './presence.json';
 import recordings from './recordings.json';
 import settings from './settings.json';
 import telephony from './telephony.json';
+import voicemail from './voicemail.json';
 
 export default [
   account,
@@ -23,5 +24,6 @@ export default [
   presence,
   recordings,
   settings,
-  telephony
+  telephony,
+  voicemail
 ];
