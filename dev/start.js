@@ -12,6 +12,7 @@ import { provisionExtensions } from './pbx/secrets.js';
 import { PORTS } from './ports.js';
 import { ECHO_EXTENSION, sampleLogins } from './sample/people.js';
 import { seedSampleOrganisation } from './sample/seed.js';
+import { printingSenders } from './senders.js';
 import { devConfig } from './settings.js';
 
 const PROVISION_EVERY_MS = 3000;
@@ -47,7 +48,10 @@ Dial ${ECHO_EXTENSION} to hear your own voice. Ctrl-C stops everything.
 const start = async () => {
   await Promise.all(Object.values(PORTS).map(requireFreePort));
   await claimDevDatabase();
-  const { services } = await startServer({ config: devConfig() });
+  const { services } = await startServer({
+    config: devConfig(),
+    ...printingSenders
+  });
   await seedSampleOrganisation(services);
 
   // Read again and again, so that accounts from dev:admin can call too.

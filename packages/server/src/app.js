@@ -3,6 +3,7 @@ import cors from 'cors';
 import express from 'express';
 
 import { authRoutes } from './auth/routes.js';
+import { codeRoutes } from './codes/routes.js';
 import { directoryRoutes } from './directory/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { serveBrowserBuild } from './http/browserBuild.js';
@@ -14,11 +15,14 @@ import {
 import { securityHeaders } from './http/securityHeaders.js';
 import { messageRoutes } from './messages/routes.js';
 import { presenceRoutes } from './presence/routes.js';
+import { pushRoutes } from './push/routes.js';
 
 // Each takes the services, listens to its socket events and gives its routes.
 const FEATURES = [
   healthRoutes,
   authRoutes,
+  codeRoutes,
+  pushRoutes,
   directoryRoutes,
   messageRoutes,
   presenceRoutes

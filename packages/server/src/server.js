@@ -5,6 +5,7 @@ import { openDatabase } from './db/connect.js';
 import { createListener, listen } from './listen.js';
 import { createLogger } from './logger.js';
 import { createSocketServer } from './realtime/sockets.js';
+import { watchDatabase } from './watch.js';
 
 /** Migrates and serves. `senders` are the `mailer` and `sms` for sign-in codes. */
 export const startServer = async ({
@@ -29,6 +30,7 @@ export const startServer = async ({
   io.attach(listener);
 
   const port = await listen(listener, config);
+  watchDatabase(services);
   logger.info({ host: config.host, port }, 'listening');
 
   const close = once(async () => {

@@ -36,6 +36,15 @@ export const findAccount = async (db, usernameOrExtension) =>
   (await findByUsername(db, usernameOrExtension)) ??
   findByExtension(db, usernameOrExtension);
 
+/** The account, if any, and one name for it however the user typed theirs. */
+export const identify = async (db, usernameOrExtension) => {
+  const account = await findAccount(db, usernameOrExtension);
+  return {
+    account,
+    who: account?.username ?? usernameOrExtension.toLowerCase()
+  };
+};
+
 export const requireAccount = async (db, username) => {
   const account = await findByUsername(db, username.trim());
   if (account) return account;

@@ -2,9 +2,14 @@ import { Command } from 'commander';
 
 import { addAccountCommands } from './accountCommands.js';
 import { addImportCommand } from './importCommand.js';
+import { addLifecycleCommands } from './lifecycleCommands.js';
 import { openDatabase } from '../db/connect.js';
 
-const COMMAND_GROUPS = [addAccountCommands, addImportCommand];
+const COMMAND_GROUPS = [
+  addAccountCommands,
+  addImportCommand,
+  addLifecycleCommands
+];
 
 /** Settings are read late, so that `--help` works without them. */
 export const runAdmin = async readConfig => {

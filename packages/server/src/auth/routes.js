@@ -3,9 +3,10 @@ import { Refusal } from '@jarang/shared/errors.js';
 import { Router } from 'express';
 
 import { requireToken } from './requireToken.js';
-import { endToken, issueToken } from './tokens.js';
+import { createGuessGuard } from './throttle.js';
+import { endTokens, issueToken, refuseRevokedDevice } from './tokens.js';
 import { checkPassword } from '../accounts/passwords.js';
-import { findAccount } from '../accounts/queries.js';
+import { identify } from '../accounts/queries.js';
 import { openSecret } from '../accounts/sipSecrets.js';
 import { validate } from '../http/validate.js';
 
@@ -26,12 +27,21 @@ const describeAccount = (config, account) => ({
 
 export const authRoutes = services => {
   const { db, config, logger } = services;
+  const guard = createGuessGuard(db, 'password');
   const routes = Router();
 
   routes.post('/auth/login', async (request, response) => {
     const { username, password, device } = validate(loginSchema, request.body);
-    const account = await findAccount(db, username);
-    if (!(await checkPassword(account?.passwordHash, password))) {
+    const { account, who } = await identify(db, username);
+    // Before the password, which revoking has voided.
+    if (device) await refuseRevokedDevice(db, who, device.id);
+    const isRight = () => checkPassword(account?.passwordHash, password);
+    if (!(await guard({ who, ip: request.ip }, isRight))) {
+      // Not the name as typed, which may be a password in the wrong field.
+      logger.warn(
+        { user: account?.username, ip: request.ip },
+        'wrong password'
+      );
       throw new Refusal('wrong_credentials', 'Wrong username or password.', {
         status: 401
       });
@@ -42,7 +52,7 @@ export const authRoutes = services => {
         status: 403
       });
     }
-    const token = await issueToken(db, account.id, device);
+    const token = await issueToken(db, account, device);
     logger.info({ user: account.username, ip: request.ip }, 'signed in');
     response.json({ token, ...describeAccount(config, account) });
   });
@@ -51,7 +61,7 @@ export const authRoutes = services => {
     '/auth/logout',
     requireToken(services),
     async (request, response) => {
-      await endToken(db, request.user);
+      await endTokens(db, request.user);
       response.status(204).end();
     }
   );

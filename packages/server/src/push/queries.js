@@ -1,0 +1,59 @@
+import { contactNameOf } from '@jarang/shared/push.js';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+
+import { pushedCalls } from './tables.js';
+import { devices } from '../auth/tables.js';
+import { devicesOf } from '../auth/tokens.js';
+import { employees } from '../directory/tables.js';
+
+const callsOf = user =>
+  and(eq(pushedCalls.userId, user.id), eq(pushedCalls.deviceId, user.deviceId));
+
+export const savePushToken = (db, user, pushToken) =>
+  db.update(devices).set({ pushToken }).where(devicesOf(user));
+
+export const waitingCalls = (db, user) =>
+  db
+    .select()
+    .from(pushedCalls)
+    .where(callsOf(user))
+    .orderBy(pushedCalls.startedAt);
+
+export const forgetCall = (db, user, id) =>
+  db.delete(pushedCalls).where(and(callsOf(user), eq(pushedCalls.id, id)));
+
+/** Keeps a report for the device that it names, or all of the extension's. */
+export const keepCall = async (db, report) => {
+  const registered = await db
+    .select({ userId: devices.userId, deviceId: devices.id })
+    .from(devices)
+    .innerJoin(employees, eq(employees.id, devices.userId))
+    .where(
+      and(
+        eq(employees.extension, report.extension),
+        isNotNull(devices.pushToken)
+      )
+    );
+  const rows = registered
+    .filter(
+      it => !report.device || contactNameOf(it.deviceId) === report.device
+    )
+    .map(device => ({
+      ...device,
+      callId: report.callId,
+      state: report.event,
+      remoteNumber: report.from,
+      remoteName: report.fromName || null
+    }));
+  if (rows.length === 0) return [];
+  return db
+    .insert(pushedCalls)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [pushedCalls.userId, pushedCalls.deviceId, pushedCalls.callId],
+      set: { state: report.event },
+      // Reports can overtake each other, and an ended call stays ended.
+      setWhere: sql`${pushedCalls.state} = 'ringing'`
+    })
+    .returning();
+};

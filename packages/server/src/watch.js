@@ -1,0 +1,35 @@
+import { watchEndedTokens } from './auth/endedTokens.js';
+import { latestVersion } from './directory/pages.js';
+
+const EVERY_MS = 750;
+
+const watchDirectory = ({ db, io }) => {
+  let known = null;
+  return async () => {
+    const { version } = await latestVersion(db);
+    if (known !== null && version !== known) io.local.emit('directory:changed');
+    known = version;
+  };
+};
+
+/**
+ * Follows what the admin command and other processes change. It polls because a
+ * notification is lost while the database connection is down.
+ */
+export const watchDatabase = services => {
+  const checks = [watchEndedTokens(services), watchDirectory(services)];
+  let round = null;
+  const checkAll = () => {
+    round ??= Promise.all(checks.map(check => check()))
+      .catch(err => services.logger.debug({ err }, 'database watch failed'))
+      .finally(() => {
+        round = null;
+      });
+  };
+  const timer = setInterval(checkAll, EVERY_MS);
+  checkAll();
+  services.onClose(() => {
+    clearInterval(timer);
+    return round;
+  });
+};
