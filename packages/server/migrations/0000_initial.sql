@@ -10,13 +10,31 @@ CREATE TABLE "accounts" (
 --> statement-breakpoint
 CREATE TABLE "devices" (
 	"user_id" uuid NOT NULL,
+	"username" text NOT NULL,
 	"id" text NOT NULL,
 	"name" text NOT NULL,
 	"token_hash" text NOT NULL,
+	"push_token" text,
 	"signed_in_at" timestamp with time zone NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
+	"revoked_at" timestamp with time zone,
 	CONSTRAINT "devices_user_id_id_pk" PRIMARY KEY("user_id","id"),
 	CONSTRAINT "devices_token_hash" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"account_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempts" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sign_in_codes_account_id_kind_pk" PRIMARY KEY("account_id","kind")
 );
 --> statement-breakpoint
 CREATE TABLE "directory_versions" (
@@ -98,6 +116,18 @@ CREATE TABLE "templates" (
 	CONSTRAINT "templates_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "pushed_calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"device_id" text NOT NULL,
+	"call_id" text NOT NULL,
+	"state" text NOT NULL,
+	"remote_number" text NOT NULL,
+	"remote_name" text,
+	"started_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "pushed_calls_once" UNIQUE("user_id","device_id","call_id")
+);
+--> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now(),
@@ -106,9 +136,13 @@ CREATE TABLE "socket_io_attachments" (
 --> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_id_employees_id_fk" FOREIGN KEY ("id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_employees_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_user_id_employees_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mailboxes" ADD CONSTRAINT "mailboxes_user_id_employees_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "templates" ADD CONSTRAINT "templates_user_id_employees_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pushed_calls" ADD CONSTRAINT "pushed_calls_user_id_employees_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."employees"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "devices_username" ON "devices" USING btree ("username");--> statement-breakpoint
+CREATE INDEX "devices_expires_at" ON "devices" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "employees_version" ON "employees" USING btree ("version","id");--> statement-breakpoint
 CREATE INDEX "employees_extension" ON "employees" USING btree ("extension");--> statement-breakpoint
 CREATE INDEX "message_copies_category" ON "message_copies" USING btree ("user_id","category_id","thread_id","ordinal");--> statement-breakpoint
