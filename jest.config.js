@@ -11,6 +11,7 @@ const UNTRANSPILED = [
   '@livekit',
   '@noble',
   '@shopify',
+  'saxen',
   'sip.js',
   'p-(queue|retry|timeout)',
   'is-network-error'

@@ -24,3 +24,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(60)
   };
 });
+
+// Hermes has no Buffer, and this library picks its decoders by that as it loads.
+const { Buffer: nodeBuffer } = globalThis;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;
