@@ -1,11 +1,16 @@
 import { afterAll, afterEach, beforeAll, beforeEach } from '@jest/globals';
 
+import { startFragileServer } from './fragileServer.js';
 import { catchUp, connectDevice, draftTo } from './messagingDevice.js';
-import { startTestServer } from './server.js';
+import { httpClient, startTestServer } from './server.js';
 
 /** One server for a Jest file, and three new colleagues for each test. */
 export const setUpOffice = () => {
-  const devices = [];
+  const opened = [];
+  const closeLater = thing => {
+    opened.push(thing);
+    return thing;
+  };
   const office = {
     request: ({ token }, route, body) =>
       office.server.request(route, { token, body }),
@@ -17,12 +22,13 @@ export const setUpOffice = () => {
     },
     send: (sender, ...draft) =>
       office.ask(sender, 'POST /messages', draftTo(...draft)),
-    catchUp: (user, since) => catchUp(office.server.request, user, since),
-    connect: async (user, { url } = office.server) => {
-      const device = await connectDevice(url, user);
-      devices.push(device);
-      return device;
-    }
+    catchUp: (user, since, { url } = office.server) =>
+      catchUp(httpClient(url), user, since),
+    connect: (user, { url } = office.server) =>
+      connectDevice(url, user).then(closeLater),
+    /** Another server process, by default on the same database. */
+    addProcess: (settings = office.server.settings) =>
+      startFragileServer(settings).then(closeLater)
   };
 
   beforeAll(async () => {
@@ -33,7 +39,7 @@ export const setUpOffice = () => {
       [1, 2, 3].map(() => office.server.addSignedInUser())
     );
   });
-  afterEach(() => devices.splice(0).forEach(device => device.close()));
+  afterEach(() => Promise.all(opened.splice(0).map(thing => thing.close())));
   afterAll(() => office.server.close());
   return office;
 };
