@@ -1,5 +1,8 @@
 export const WAV_HEADER_BYTES = 44;
 
+/** Wideband speech, at 115 MB an hour. Stored recordings depend on it. */
+export const RECORDING_RATE = 16_000;
+
 /** The header of a mono 16-bit WAV file. */
 export const wavHeader = (sampleRate, sampleCount) => {
   const bytes = new Uint8Array(WAV_HEADER_BYTES);
@@ -35,3 +38,7 @@ export const synthesizeWav = (sampleRate, seconds, levelAt) => {
   file.set(new Uint8Array(samples.buffer), WAV_HEADER_BYTES);
   return file;
 };
+
+/** How many samples a header of `wavHeader` declares. */
+export const wavSampleCount = header =>
+  new DataView(header.buffer, header.byteOffset).getUint32(40, true) / 2;

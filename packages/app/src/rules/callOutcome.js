@@ -18,12 +18,22 @@ export const callRecordFor = call => ({
     call.answeredAt === null
       ? 0
       : Math.max(1, Math.round((call.endedAt - call.answeredAt) / 1000)),
-  recordingId: null
+  recordingId: call.recordingId
 });
 
 export const wasAnsweredElsewhere = record =>
   record.status === 'answered' && record.durationSec === 0;
 
-const ORDINARY_ENDS = ['local', 'remote', 'transferred', 'answered_elsewhere'];
+// The user saw these happen, or was never meant to see the call at all.
+const QUIET_ENDS = [
+  'local',
+  'remote',
+  'answered_elsewhere',
+  'do_not_disturb',
+  'line_busy'
+];
 
-export const hasFailed = call => !ORDINARY_ENDS.includes(call.endReason);
+export const endsQuietly = call => QUIET_ENDS.includes(call.endReason);
+
+export const hasFailed = call =>
+  !endsQuietly(call) && call.endReason !== 'transferred';

@@ -1,7 +1,8 @@
 /** The tone that these calls ask for, or null. */
 export const toneFor = calls => {
-  if (calls.some(call => call.state === 'incoming')) {
-    return calls.length > 1 ? 'waiting' : 'ringtone';
+  const isIncoming = call => call.state === 'incoming';
+  if (calls.some(isIncoming)) {
+    return calls.every(isIncoming) ? 'ringtone' : 'waiting';
   }
   // Also while dialing: some phones' 180 never gets through sip.js.
   const awaitsAnswer = ({ state, earlyMedia }) =>

@@ -1,1 +1,4 @@
-export const createRecordingAdapters = () => ({});
+import { recordingFiles } from './recordingFiles';
+import { openPlayer } from './recordingPlayer';
+
+export const createRecordingAdapters = () => ({ recordingFiles, openPlayer });

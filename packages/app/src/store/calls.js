@@ -7,6 +7,33 @@ import { subscribeWithSelector } from 'zustand/middleware';
 import { sessionHook } from '../context';
 import { routeNumber } from '../rules/dialPlan';
 
+const checkedNumber = text => {
+  const number = stripNumber(text);
+  const fault = numberFault(number);
+  if (fault) throw new Refusal(fault);
+  return number;
+};
+
+/** An action that never rejects: `onFailure` tells the user instead. */
+const telling =
+  (onFailure, action) =>
+  async (...args) => {
+    try {
+      return await action(...args);
+    } catch (error) {
+      onFailure(error);
+    }
+  };
+
+/** Dialling or accepting opens the call screen; resuming only turns it. */
+const screenAfter = (before, call) => {
+  if (call.state === 'incoming' || call.state === before?.state) return {};
+  if (!before || before.state === 'incoming') {
+    return { frontId: call.id, isScreenShown: true };
+  }
+  return call.state === 'active' ? { frontId: call.id } : {};
+};
+
 /** The calls in progress. Only the engine's events change their states. */
 export const createCalls = ({
   engine,
@@ -14,12 +41,19 @@ export const createCalls = ({
   getDialPlan,
   newId,
   onEnded,
-  onFailure
+  onFailure,
+  onTransferFailure
 }) =>
   createStore(
     subscribeWithSelector((set, get) => {
       // The PBX gets the outside-line prefix; the user sees what they dialled.
       const dialledAs = new Map();
+
+      const find = id => get().calls.find(call => call.id === id);
+      const changed = (id, changes) =>
+        get().calls.map(call =>
+          call.id === id ? { ...call, ...changes } : call
+        );
 
       const hasMicrophone = async () => {
         if (get().microphoneAccess !== 'granted') {
@@ -29,28 +63,65 @@ export const createCalls = ({
       };
 
       const placeCall = async text => {
-        const number = stripNumber(text);
-        const fault = numberFault(number);
-        if (fault) throw new Refusal(fault);
+        const number = checkedNumber(text);
         if (!(await hasMicrophone())) return null;
         const routed = routeNumber(number, getDialPlan());
         if (routed !== number) dialledAs.set(routed, number);
         return engine.call(routed);
       };
 
+      const finish = call => {
+        set({ calls: get().calls.filter(other => other.id !== call.id) });
+        if (call.endReason === 'microphone') {
+          set({ microphoneAccess: 'unknown' });
+        }
+        onEnded(call);
+        const isGivenUp = call.endReason === 'local' || !call.answeredAt;
+        if (isGivenUp && find(call.consultsFor)) {
+          get().hold(call.consultsFor, false);
+        }
+      };
+
       return {
         calls: [],
+        // The call that the screen's controls act on.
+        frontId: null,
+        isScreenShown: true,
         // unknown, granted, denied or missing
         microphoneAccess: 'unknown',
         openMicrophoneSettings: microphone.openSettings,
 
+        showScreen: () => set({ isScreenShown: true }),
+        leaveScreen: () => set({ isScreenShown: false }),
+
+        prepare: () => engine.prepareCall?.(),
         /** Gives the call's id, or nothing if the user was told why not. */
-        dial: text => placeCall(text).catch(onFailure),
-        answer: async id => {
+        dial: telling(onFailure, placeCall),
+        answer: telling(onFailure, async id => {
           if (await hasMicrophone()) await engine.answer(id);
-        },
+        }),
         mute: engine.mute,
+        hold: telling(onFailure, engine.hold),
+        sendDtmf: telling(onFailure, engine.sendDtmf),
         hangup: engine.hangup,
+
+        transferTo: telling(onTransferFailure, (id, text) =>
+          engine.transfer(id, {
+            mode: 'blind',
+            number: routeNumber(checkedNumber(text), getDialPlan())
+          })
+        ),
+        /** Calls a transfer's target first. Giving up resumes the caller. */
+        consult: telling(onTransferFailure, async (id, text) => {
+          const targetId = await placeCall(text);
+          set({ calls: changed(targetId, { consultsFor: id }) });
+        }),
+        joinCalls: telling(onTransferFailure, (id, targetCallId) =>
+          engine.transfer(id, { mode: 'attended', targetCallId })
+        ),
+
+        linkRecording: (id, recordingId) =>
+          set({ calls: changed(id, { recordingId }) }),
 
         recheckMicrophone: async () => {
           if (await microphone.isGranted()) {
@@ -59,30 +130,29 @@ export const createCalls = ({
         },
 
         follow: reported => {
-          const { calls } = get();
-          const known = calls.find(call => call.id === reported.id);
+          const known = find(reported.id);
           const now = Date.now();
           const call = {
-            ...(known ?? { recordId: newId(), startedAt: now }),
+            ...(known ?? {
+              recordId: newId(),
+              startedAt: now,
+              recordingId: null,
+              consultsFor: null
+            }),
             ...reported,
             remoteNumber:
               dialledAs.get(reported.remoteNumber) ?? reported.remoteNumber,
             answeredAt:
               known?.answeredAt ?? (isConnected(reported) ? now : null)
           };
-          if (call.state !== 'ended') {
-            return set({
-              calls: known
-                ? calls.map(other => (other === known ? call : other))
-                : [...calls, call]
-            });
+          if (call.state === 'ended') {
+            dialledAs.delete(reported.remoteNumber);
+            return finish({ ...call, endedAt: now });
           }
-          set({ calls: calls.filter(other => other !== known) });
-          if (call.endReason === 'microphone') {
-            set({ microphoneAccess: 'unknown' });
-          }
-          dialledAs.delete(reported.remoteNumber);
-          onEnded({ ...call, endedAt: now });
+          set({
+            calls: known ? changed(call.id, call) : [...get().calls, call],
+            ...screenAfter(known, call)
+          });
         }
       };
     })

@@ -1,12 +1,18 @@
-import { callRecordFor, hasFailed } from '../rules/callOutcome';
+import { createEmitter } from '@jarang/shared/emitter.js';
+
+import { callRecordFor, endsQuietly, hasFailed } from '../rules/callOutcome';
 import { toneFor } from '../rules/callTone';
+import { refusalKeys } from '../rules/refusalKeys';
 import { openChunkedList } from '../services/chunkedList';
 import { createCalls } from '../store/calls';
 import { createHistory } from '../store/history';
 
-export const wireCalls = (session, { adapters, notices }) => {
+const reasonKeys = code => [`calls.ended.${code}`, ...refusalKeys({ code })];
+
+export const wireCalls = (session, { adapters, i18n, notices }) => {
   const { callEngine, foreground, microphone, newId, tones } = adapters;
   const { show, showFailure } = notices.getState();
+  const events = createEmitter();
 
   const history = createHistory({
     list: openChunkedList(session.storage, 'history'),
@@ -14,18 +20,27 @@ export const wireCalls = (session, { adapters, notices }) => {
   });
   history.getState().load();
 
+  const onEnded = call => {
+    const remoteName = session.nameCaller(call);
+    const record = callRecordFor({ ...call, remoteName });
+    history.getState().save(record);
+    if (!endsQuietly(call)) show(reasonKeys(call.endReason));
+    // Another call's ringing matters more.
+    if (hasFailed(call) && !toneFor(calls.getState().calls)) {
+      tones.play('ended');
+    }
+    events.emit('ended', { call, record });
+  };
+
   const calls = createCalls({
     engine: callEngine,
     microphone,
     newId,
     getDialPlan: () => session.account.getState().dialPlan,
+    onEnded,
     onFailure: showFailure,
-    onEnded: call => {
-      history.getState().save(callRecordFor(call));
-      if (!hasFailed(call)) return;
-      show(`calls.ended.${call.endReason}`);
-      tones.play('ended');
-    }
+    onTransferFailure: ({ code }) =>
+      show('calls.transfer.failed', { reason: i18n.t(reasonKeys(code)) })
   });
 
   const { follow, recheckMicrophone } = calls.getState();
@@ -37,5 +52,9 @@ export const wireCalls = (session, { adapters, notices }) => {
     () => tones.play(null)
   );
 
-  return { calls, history };
+  return {
+    calls,
+    history,
+    onCallEnded: listener => events.on('ended', listener)
+  };
 };

@@ -1,0 +1,29 @@
+import { createAudioPlayer } from 'expo-audio';
+
+/** One file's player. `onStatus` hears where it is, and if it ends or fails. */
+export const openPlayer = (uri, onStatus) => {
+  const player = createAudioPlayer(
+    { uri },
+    // Otherwise pausing closes the audio session under a call that has begun.
+    { updateInterval: 200, keepAudioSessionActive: true }
+  );
+  const subscription = player.addListener('playbackStatusUpdate', status =>
+    onStatus({
+      positionSec: status.currentTime,
+      isPlaying: player.playing || status.isBuffering,
+      hasEnded: status.didJustFinish,
+      hasFailed: Boolean(status.error)
+    })
+  );
+  return {
+    play: () => player.play(),
+    pause: () => player.pause(),
+    seek: seconds => player.seekTo(seconds),
+    close: () => {
+      subscription.remove();
+      player.pause();
+      player.remove();
+      player.release();
+    }
+  };
+};
