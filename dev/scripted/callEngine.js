@@ -1,8 +1,9 @@
-import { canMove, describeNewCall } from '@jarang/shared/calls.js';
 import { createEmitter } from '@jarang/shared/emitter.js';
-import { Refusal } from '@jarang/shared/errors.js';
-import { numberFault } from '@jarang/shared/numbers.js';
+import { createSwitchboard } from '@jarang/sip/src/switchboard.js';
 
+import { createScriptedLeg } from './callLeg.js';
+
+const MAILBOX = '*97';
 const soon = step => Promise.resolve().then(step);
 
 /**
@@ -11,100 +12,127 @@ const soon = step => Promise.resolve().then(step);
  */
 export const createScriptedExchange = ({ secretOf }) => {
   const phones = new Map();
+  const voicemail = new Map();
+  const tones = new Map();
   let callCount = 0;
 
+  const announceVoicemail = extension => {
+    const newCount = voicemail.get(extension);
+    if (newCount === undefined) return;
+    const summary = { isWaiting: newCount > 0, newCount, mailbox: MAILBOX };
+    phones.get(extension)?.emit('voicemail', summary);
+  };
+
+  const legAt = phone => record =>
+    createScriptedLeg({
+      record,
+      phone,
+      refer,
+      onTones: ({ username }, keys) =>
+        tones.set(username, (tones.get(username) ?? '') + keys)
+    });
+
+  const newCall = remoteNumber => ({
+    id: `scripted-${++callCount}`,
+    remoteNumber
+  });
+
+  const connect = (call, replaced) => {
+    const { id, state, remoteNumber } = call.describe();
+    const callee = phones.get(remoteNumber);
+    if (state === 'ended') return;
+    if (!callee) {
+      return call.end(
+        secretOf(remoteNumber) ? 'unavailable' : 'unknown_number'
+      );
+    }
+    const { username, displayName } = call.wire.phone.account;
+    const party = { id, remoteNumber: username, remoteName: displayName };
+    const joinedLeg = record => legAt(callee)(record).joinTo(call);
+    if (replaced) {
+      callee.switchboard.replace(replaced, party, joinedLeg);
+      replaced.end('transferred');
+    } else if (callee.switchboard.ring(party, joinedLeg)) {
+      call.update({ state: 'ringing' });
+    } else {
+      call.end('busy');
+    }
+  };
+
+  /** The far end of a call rings the destination, as after a REFER. */
+  const refer = (transferee, { number, target }) =>
+    new Promise(resolve => {
+      const { phone } = transferee.wire;
+      const { canFollow, follow } = phone.switchboard;
+      if (!canFollow(transferee)) return resolve('busy');
+      const call = follow(transferee, newCall(number), legAt(phone));
+      call.on('active', () => resolve('transferred'));
+      call.on('held', () => resolve('transferred'));
+      call.on('ended', ({ endReason }) =>
+        resolve(endReason === 'local' ? 'unavailable' : endReason)
+      );
+      soon(() => connect(call, target?.farCall()));
+    });
+
   const createEngine = () => {
-    const events = createEmitter();
-    const legs = new Map();
-    let account = null;
-
-    const openLeg = details => {
-      const leg = {
-        call: describeNewCall(details),
-        update: changes => {
-          if (changes.state && !canMove(leg.call.state, changes.state)) return;
-          leg.call = { ...leg.call, ...changes };
-          if (changes.state === 'ended') legs.delete(details.id);
-          events.emit('callState', leg.call);
-        },
-        end: endReason => leg.update({ state: 'ended', endReason })
-      };
-      legs.set(details.id, leg);
-      return leg;
-    };
-
-    const ring = (callerLeg, caller) => {
-      if (legs.size > 0) return callerLeg.end('busy');
-      const leg = openLeg({
-        id: callerLeg.call.id,
-        direction: 'in',
-        remoteNumber: caller.username,
-        remoteName: caller.displayName
-      });
-      leg.far = callerLeg;
-      callerLeg.far = leg;
-      events.emit('incoming', leg.call);
-      callerLeg.update({ state: 'ringing' });
-    };
-
-    const hangup = id => {
-      const leg = legs.get(id);
-      leg?.far?.end(leg.call.state === 'incoming' ? 'busy' : 'remote');
-      leg?.end('local');
-    };
-
+    const { on, emit } = createEmitter();
+    const phone = { emit, account: null };
+    const isRegistered = () => phones.get(phone.account?.username) === phone;
     const setStatus = (state, reason = null) =>
-      events.emit('registration', { state, reason });
+      emit('registration', { state, reason });
+
+    phone.switchboard = createSwitchboard({
+      emit,
+      isRegistered,
+      placeCall: number => {
+        const call = phone.switchboard.dial(newCall(number), legAt(phone));
+        soon(() => connect(call));
+        return call;
+      }
+    });
 
     return {
-      on: events.on,
-      hangup,
+      ...phone.switchboard.controls,
+      on,
       checkConnection: () => {},
+      wake: () => {},
+      prepareCall: () => {},
+      setAudioOutput: async () => {},
 
-      register: details => {
-        account = details;
+      register: account => {
+        phone.account = account;
         setStatus('connecting');
         soon(() => {
-          if (secretOf(details.username) !== details.secret) {
+          if (secretOf(account.username) !== account.secret) {
             return setStatus('failed', 'secret_rejected');
           }
-          phones.set(details.username, ring);
+          phones.set(account.username, phone);
           setStatus('registered');
+          announceVoicemail(account.username);
         });
       },
 
       unregister: async () => {
-        [...legs.keys()].forEach(hangup);
-        phones.delete(account?.username);
+        phone.switchboard.all().forEach(call => call.end('local'));
+        if (isRegistered()) phones.delete(phone.account.username);
         setStatus('offline');
-      },
-
-      call: number => {
-        const fault = numberFault(number);
-        if (fault) throw new Refusal(fault);
-        if (!phones.has(account?.username)) throw new Refusal('line_offline');
-        if (legs.size > 0) throw new Refusal('too_many_calls');
-        const id = `scripted-${++callCount}`;
-        const leg = openLeg({ id, direction: 'out', remoteNumber: number });
-        leg.update({});
-        soon(() => {
-          if (!legs.has(id)) return;
-          if (phones.has(number)) return phones.get(number)(leg, account);
-          leg.end(secretOf(number) ? 'unavailable' : 'unknown_number');
-        });
-        return id;
-      },
-
-      answer: id => {
-        const leg = legs.get(id);
-        if (leg?.call.state !== 'incoming') return;
-        leg.update({ state: 'active' });
-        leg.far.update({ state: 'active' });
-      },
-
-      mute: (id, muted) => legs.get(id)?.update({ muted })
+      }
     };
   };
 
-  return { createEngine };
+  return {
+    createEngine,
+    /** Every key that this extension has been sent. */
+    tonesHeardBy: extension => tones.get(extension) ?? '',
+    setVoicemail: (extension, newCount) => {
+      voicemail.set(extension, newCount);
+      announceVoicemail(extension);
+    },
+    /** Plays what a network does to calls, such as `{ reconnecting: true }`. */
+    changeCalls: (extension, fields) =>
+      phones
+        .get(extension)
+        .switchboard.all()
+        .forEach(call => call.update(fields))
+  };
 };

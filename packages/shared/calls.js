@@ -2,9 +2,10 @@ export const MAX_CALLS = 2;
 
 const NEXT_STATES = {
   idle: ['dialing', 'incoming'],
-  dialing: ['ringing', 'active', 'ended'],
-  ringing: ['active', 'ended'],
-  incoming: ['active', 'ended'],
+  // A call connects as held if the user has turned to the other one meanwhile.
+  dialing: ['ringing', 'active', 'held', 'ended'],
+  ringing: ['active', 'held', 'ended'],
+  incoming: ['active', 'held', 'ended'],
   active: ['held', 'transferring', 'ended'],
   held: ['active', 'transferring', 'ended'],
   // A refused transfer gives the caller back.
@@ -32,5 +33,10 @@ export const describeNewCall = ({
   muted: false,
   heldByRemote: false,
   earlyMedia: false,
+  reconnecting: false,
+  // good, weak or silent
+  quality: 'good',
+  // By its end: { codec, lossPercent, jitterMs, roundTripMs }
+  stats: null,
   endReason: null
 });

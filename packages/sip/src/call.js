@@ -1,74 +1,162 @@
-import { canMove, describeNewCall } from '@jarang/shared/calls.js';
 import { SessionState } from 'sip.js/lib/api/session-state.js';
+import { SignalingState } from 'sip.js/lib/core/session/session.js';
 
-import { describeParty } from './addresses.js';
-import { reasonForStatus } from './endReasons.js';
+import { assertedParty } from './addresses.js';
+import { createDtmf } from './dtmf.js';
+import { reasonForStatus, wasAnsweredElsewhere } from './endReasons.js';
+import { createHolding } from './holding.js';
 import { createMedia } from './media.js';
+import { createQualityMeter } from './quality.js';
+import { createRecovery } from './recovery.js';
+import { createReinvite } from './reinvite.js';
+import { createSound } from './sound.js';
+import { refer } from './transfer.js';
 
-/** One sip.js session, reported as plain data each time it changes. */
-export const createCall = ({ session, direction, mediaOptions, report }) => {
-  let call = describeNewCall({
-    id: session.request.callId,
-    direction,
-    ...describeParty(session.assertedIdentity ?? session.remoteIdentity)
-  });
+const leave = async (session, direction) => {
+  if (session.state === SessionState.Established) return session.bye();
+  // 486 and not 603, so that a desk phone on this extension keeps ringing.
+  return direction === 'in'
+    ? session.reject({ statusCode: 486 })
+    : session.cancel();
+};
 
-  const update = changes => {
-    const { state = call.state } = changes;
-    if (call.state === 'ended') return;
-    if (state !== call.state && !canMove(call.state, state)) return;
-    call = { ...call, ...changes };
-    report(call);
-  };
+/** A switchboard's leg on one sip.js session, which keeps `record` true. */
+export const createCall = ({
+  session,
+  record,
+  line,
+  platform,
+  firstPeer,
+  openPeer,
+  onRefer
+}) => {
+  const { direction, remoteNumber } = record.describe();
+  let isTransferExpected = false;
+  let isNegotiating = direction === 'out';
 
-  const leaveSession = () => {
-    if (session.state === SessionState.Established) return session.bye();
-    // 486 and not 603, so that a desk phone on this extension keeps ringing.
-    return direction === 'in'
-      ? session.reject({ statusCode: 486 })
-      : session.cancel();
+  const forget = endReason => {
+    media.close();
+    record.update({
+      state: 'ended',
+      endReason,
+      reconnecting: false,
+      stats: meter.stats()
+    });
   };
 
   const end = endReason => {
-    if (call.state === 'ended') return;
+    if (record.describe().state === 'ended') return;
     // Refused when the session is over already, which is as good.
-    leaveSession().catch(() => {});
-    media.close();
-    update({ state: 'ended', endReason });
+    leave(session, direction).catch(() => {});
+    forget(endReason);
   };
 
-  const media = createMedia({
-    ...mediaOptions,
+  const onRemoteEnd = ({ request }) => {
+    if (isTransferExpected) return forget('transferred');
+    forget(wasAnsweredElsewhere(request) ? 'answered_elsewhere' : 'remote');
+  };
+
+  const noteParty = message => {
+    const party = assertedParty(message);
+    const isSame = party?.remoteNumber === record.describe().remoteNumber;
+    if (party && (party.remoteName || !isSame)) record.update(party);
+  };
+
+  // The number stays as dialled: a trunk's way to write it may not redial.
+  const noteCalledName = ({ message }) => {
+    const remoteName = assertedParty(message)?.remoteName;
+    if (remoteName) record.update({ remoteName });
+  };
+
+  const sound = createSound({
+    platform,
     onMicrophoneFault: () => end('microphone')
   });
-  session.data = { media };
-  session.stateChange.addListener(state => {
-    if (state === SessionState.Established) update({ state: 'active' });
-    // sip.js tells of the end just before it tells why.
-    if (state === SessionState.Terminated) {
-      Promise.resolve().then(() => end('remote'));
+  const media = createMedia({
+    firstPeer,
+    openPeer,
+    sound,
+    isOffered: () =>
+      !session.dialog ||
+      session.dialog.signalingState === SignalingState.HaveRemoteOffer
+  });
+  const parts = { session, record, media, sound, line, end };
+  const holding = createHolding({ ...parts, reinvite: createReinvite(parts) });
+  const recovery = createRecovery({ ...parts, reconnect: holding.reconnect });
+  const meter = createQualityMeter({
+    record,
+    getStats: () => media.peer().getStats()
+  });
+  media.on('heldByRemote', heldByRemote => record.update({ heldByRemote }));
+
+  session.data = { handler: media.handler };
+  session.delegate = {
+    onRefer,
+    onInvite: noteParty,
+    onCancel: onRemoteEnd,
+    onBye: bye => {
+      bye.accept();
+      onRemoteEnd(bye);
     }
+  };
+  session.stateChange.addListener(state => {
+    if (state === SessionState.Established) {
+      meter.start();
+      holding.onConnected();
+      recovery.onConnected();
+    }
+    if (state === SessionState.Terminated) {
+      // sip.js tells of the end just before it tells why, if it does.
+      Promise.resolve(isNegotiating ? 'media_failed' : 'remote').then(end);
+    }
+    isNegotiating = state === SessionState.Establishing;
   });
 
+  const onProgress = ({ message }) => {
+    noteCalledName({ message });
+    record.update({ state: 'ringing' });
+    if (!message.body) return;
+    // Without early media our own ringback plays, and the call goes on.
+    media.playEarly(message.body).then(
+      () => record.update({ state: 'ringing', earlyMedia: true }),
+      () => {}
+    );
+  };
+
   const requestDelegate = {
-    onProgress: () => update({ state: 'ringing' }),
+    onProgress,
+    onAccept: noteCalledName,
     onRedirect: () => end('unavailable'),
     onReject: ({ message }) => end(reasonForStatus(message.statusCode))
   };
 
+  const expectTransfer = isExpected => {
+    isTransferExpected = isExpected;
+  };
+
   return {
-    describe: () => call,
+    session,
+    number: remoteNumber,
     end,
+    /** Ends the call here, and leaves the signalling to sip.js. */
+    forget,
+    /** While true, a BYE means that a transfer went through. */
+    expectTransfer,
+    hold: holding.hold,
+    park: holding.park,
+    tap: sound.tap,
+    sendDtmf: createDtmf(parts),
+    refer: destination => refer({ ...parts, expectTransfer }, destination),
     dial: () =>
       session.invite({ requestDelegate }).catch(() => end('media_failed')),
     answer: async () => {
-      if (call.state !== 'incoming') return;
+      holding.pickUp();
       if (session.state !== SessionState.Initial) return;
       await session.accept().catch(() => end('media_failed'));
     },
     mute: muted => {
-      media.setMuted(muted);
-      update({ muted });
+      sound.set({ isMuted: muted });
+      record.update({ muted });
     }
   };
 };

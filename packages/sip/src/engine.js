@@ -1,47 +1,96 @@
+import { isConnected } from '@jarang/shared/calls.js';
 import { createEmitter } from '@jarang/shared/emitter.js';
-import { Refusal } from '@jarang/shared/errors.js';
-import { numberFault } from '@jarang/shared/numbers.js';
 import { Inviter } from 'sip.js/lib/api/inviter.js';
 
-import { addressOf } from './addresses.js';
+import { addressOf, describeCaller } from './addresses.js';
 import { createCall } from './call.js';
 import { openLine } from './line.js';
+import { createPeer } from './peer.js';
+import { followReferral } from './referral.js';
+import { createSparePeer } from './sparePeer.js';
+import { createSwitchboard } from './switchboard.js';
 
 /** The app's call engine interface, on sip.js and the platform's WebRTC. */
 export const createEngine = platform => {
-  const events = createEmitter();
-  const calls = new Map();
+  const { on, emit } = createEmitter();
   let account = null;
   let line = null;
 
-  const track = (session, direction) => {
-    const call = createCall({
+  const openPeer = () =>
+    createPeer({ platform, iceServers: account.iceServers });
+  const spare = createSparePeer(openPeer);
+
+  const legOn = session => record => {
+    const { id, direction } = record.describe();
+    line.quicken();
+    return createCall({
       session,
-      direction,
-      mediaOptions: { platform, iceServers: account.iceServers },
-      report: described => {
-        if (described.state === 'ended') calls.delete(described.id);
-        events.emit('callState', described);
-      }
+      record,
+      line,
+      platform,
+      openPeer,
+      firstPeer: (direction === 'out' && spare.take()) || openPeer(),
+      onRefer: referral =>
+        followReferral({
+          referral,
+          old: switchboard.find(id),
+          switchboard,
+          legOn
+        })
     });
-    calls.set(call.describe().id, call);
-    return call;
+  };
+
+  const switchboard = createSwitchboard({
+    emit,
+    isRegistered: () => line?.isRegistered(),
+    placeCall: remoteNumber => {
+      const target = addressOf(remoteNumber, account.domain);
+      const inviter = new Inviter(line.userAgent, target);
+      const id = inviter.request.callId;
+      return switchboard.dial({ id, remoteNumber }, legOn(inviter));
+    }
+  });
+  const hasCall = test => switchboard.all().some(it => test(it.describe()));
+
+  const takeOver = (invitation, party) => {
+    const old = switchboard
+      .all()
+      .find(it => it.session === invitation.replacee);
+    if (!old || !isConnected(old.describe())) {
+      return invitation.reject({ statusCode: 481 });
+    }
+    const call = switchboard.replace(old, party, legOn(invitation));
+    // sip.js sends the old call's BYE.
+    for (const state of ['active', 'held']) {
+      call.on(state, () => old.forget('transferred'));
+    }
   };
 
   const onInvite = invitation => {
-    if (calls.size > 0) return invitation.reject({ statusCode: 486 });
-    events.emit('incoming', track(invitation, 'in').describe());
+    const { request, replacee, userAgent } = invitation;
+    if (userAgent !== line?.userAgent) return invitation.reject();
+    const party = { id: request.callId, ...describeCaller(request) };
+    if (replacee) return takeOver(invitation, party);
+    if (!switchboard.ring(party, legOn(invitation))) {
+      return invitation.reject({ statusCode: 486 });
+    }
+    // A reliable 180 carries our answer, and so would open the microphone.
+    if (/100rel/i.test(request.getHeader('require'))) return;
+    // Refused if a listener has answered or declined already.
+    invitation.progress().catch(() => {});
   };
 
   const unregister = async () => {
     const closing = line;
     line = null;
-    calls.forEach(call => call.end('local'));
+    spare.discard();
+    switchboard.all().forEach(call => call.end('local'));
     await closing?.close();
   };
 
   return {
-    on: events.on,
+    ...switchboard.controls,
+    on,
     unregister,
 
     register: details => {
@@ -50,28 +99,25 @@ export const createEngine = platform => {
       line = openLine({
         account,
         platform,
+        emit,
         onInvite,
-        isInCall: () => calls.size > 0,
-        onStatus: status => events.emit('registration', status)
+        isInCall: () => switchboard.all().length > 0
       });
+      line.on('lost', spare.discard);
     },
 
-    checkConnection: () => line?.check(),
-
-    call: number => {
-      const fault = numberFault(number);
-      if (fault) throw new Refusal(fault);
-      if (!line?.isRegistered()) throw new Refusal('line_offline');
-      if (calls.size > 0) throw new Refusal('too_many_calls');
-      const target = addressOf(number, account.domain);
-      const call = track(new Inviter(line.userAgent, target), 'out');
-      call.dial();
-      events.emit('callState', call.describe());
-      return call.describe().id;
+    checkConnection: ({ hasNetworkChanged = false } = {}) => {
+      // An unanswered call dies with its socket, so that one is tested first.
+      const needsSocket = hasCall(it => !isConnected(it) && !it.reconnecting);
+      line?.check({ hasNetworkChanged: hasNetworkChanged && !needsSocket });
     },
 
-    answer: id => calls.get(id)?.answer(),
-    mute: (id, muted) => calls.get(id)?.mute(muted),
-    hangup: id => calls.get(id)?.end('local')
+    wake: () => line?.wake({ keepsSocket: hasCall(it => !it.reconnecting) }),
+
+    prepareCall: () => {
+      if (line?.isRegistered()) spare.prepare();
+    },
+
+    setAudioOutput: async deviceId => platform.setAudioOutput?.(deviceId)
   };
 };

@@ -4,11 +4,18 @@ const IN_CALL = { quietMs: 4000, answerMs: 4000 };
 /** Pings a quiet connection, and reports one that stays silent. */
 export const createHeartbeat = ({ ping, isInCall, onSilence }) => {
   let timer = null;
+  let isProbing = false;
   const pace = () => (isInCall() ? IN_CALL : IDLE);
-  const stop = () => clearTimeout(timer);
+
+  const stop = () => {
+    clearTimeout(timer);
+    isProbing = false;
+  };
 
   const probe = () => {
+    if (isProbing) return;
     stop();
+    isProbing = true;
     timer = setTimeout(onSilence, pace().answerMs);
     ping();
   };

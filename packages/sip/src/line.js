@@ -1,88 +1,135 @@
-import { UserAgent } from 'sip.js/lib/api/user-agent.js';
+import { createEmitter } from '@jarang/shared/emitter.js';
+import { UserAgentState } from 'sip.js/lib/api/user-agent-state.js';
 
-import { addressOf, quotableName } from './addresses.js';
+import { addressOf } from './addresses.js';
 import { createHeartbeat } from './heartbeat.js';
 import { createRegistrar } from './registrar.js';
 import { keepRegistered } from './registration.js';
-import { SocketTransport } from './transport.js';
+import { createUserAgent } from './userAgent.js';
+import { createVoicemail } from './voicemail.js';
 
-const RING_LIMIT_S = 180;
+const CONNECT_LIMIT_MS = 5000;
+const IN_CALL_CONNECT = { leastMs: 500, growthMs: 25, handshakes: 4 };
 
-/** One account's connection to the PBX, kept open and registered. */
-export const openLine = ({
-  account,
-  platform,
-  isInCall,
-  onStatus,
-  onInvite
-}) => {
-  const { host, port, path, domain } = account;
-  // The same Contact after a restart replaces the old binding on the PBX.
-  const contactName = account.deviceId.replace(/\W/g, '').slice(0, 12);
+// OPTIONS, because not every PBX answers the blank-line ping.
+const ping = ({ userAgentCore: core, configuration: { uri } }) => {
+  const pbx = addressOf('', uri.host);
+  core.request(core.makeOutgoingRequestMessage('OPTIONS', pbx, uri, pbx, {}));
+};
 
-  const reconnect = () => {
-    heartbeat.stop();
-    userAgent.transport.abandon();
-    // Otherwise a try is due, or is about to fail and set the next.
-    if (registration.state() === 'registered') registration.tryNow();
+/**
+ * One account's connection to the PBX, kept open and registered. It emits
+ * `lost` for each socket that goes, and `registered` for each REGISTER granted.
+ */
+export const openLine = ({ account, platform, isInCall, emit, onInvite }) => {
+  const events = createEmitter();
+  let triesSinceLoss = 0;
+  let isNetworkNew = false;
+
+  // A socket opened into a dead network hangs on for seconds after its return.
+  // A call cannot wait for that, but a new network may simply be a slow one.
+  const connectLimitMs = () => {
+    const isPatient = isNetworkNew || !isInCall();
+    isNetworkNew = false;
+    if (isPatient) return CONNECT_LIMIT_MS;
+    const { leastMs, growthMs, handshakes } = IN_CALL_CONNECT;
+    const usual = Math.max(leastMs, handshakes * transport.handshakeMs);
+    return Math.min(CONNECT_LIMIT_MS, usual + growthMs * triesSinceLoss++);
   };
 
-  const userAgent = new UserAgent({
-    uri: addressOf(account.username, domain),
-    displayName: quotableName(account.displayName),
-    authorizationPassword: account.secret,
-    contactName,
-    viaHost: `j${contactName}.invalid`,
-    userAgentString: 'Jarang',
-    noAnswerTimeout: RING_LIMIT_S,
-    // Its log quotes whole messages and the digest's HA1.
-    logBuiltinEnabled: false,
-    logLevel: 'error',
-    gracefulShutdown: false,
-    transportConstructor: SocketTransport,
+  const onDisconnect = () => {
+    triesSinceLoss = 0;
+    heartbeat.stop();
+    // Otherwise a try is due, or is about to fail and set the next.
+    if (isRegistered()) registration.tryNow();
+    events.emit('lost');
+  };
+
+  const onTraffic = () => heartbeat.noteTraffic();
+  const userAgent = createUserAgent({
+    account,
     transportOptions: {
-      url: `${account.transport}://${host}:${port}${path}`,
       openSocket: platform.openSocket,
-      onTraffic: () => heartbeat.noteTraffic()
+      connectLimitMs,
+      onTraffic
     },
-    sessionDescriptionHandlerFactory: session => session.data.media,
-    delegate: { onInvite, onDisconnect: reconnect }
+    delegate: {
+      onInvite,
+      onDisconnect,
+      onConnect: onTraffic,
+      onNotify: notification => voicemail.onNotify(notification)
+    }
   });
+  const { transport } = userAgent;
 
   const registrar = createRegistrar(userAgent);
   const registration = keepRegistered({
     isInCall,
-    report: onStatus,
+    report: status => emit('registration', status),
     attempt: async () => {
-      await userAgent.start();
-      await userAgent.transport.connect();
-      return registrar.register();
+      const isStarted = userAgent.state === UserAgentState.Started;
+      await (isStarted ? transport.connect() : userAgent.start());
+      const grantedSec = await registrar.register();
+      transport.sendWaiting();
+      events.emit('registered');
+      return grantedSec;
     }
   });
+  const isRegistered = () => registration.state() === 'registered';
 
-  // OPTIONS, because not every PBX answers the blank-line ping.
-  const ping = () => {
-    const core = userAgent.userAgentCore;
-    const pbx = addressOf('', domain);
-    const { uri } = userAgent.configuration;
-    core.request(core.makeOutgoingRequestMessage('OPTIONS', pbx, uri, pbx, {}));
+  const heartbeat = createHeartbeat({
+    isInCall,
+    ping: () => ping(userAgent),
+    onSilence: () => transport.abandon()
+  });
+
+  const voicemail = createVoicemail({
+    userAgent,
+    report: summary => emit('voicemail', summary)
+  });
+  events.on('lost', voicemail.onLineLost);
+  events.on('registered', voicemail.subscribe);
+
+  const replaceSocket = () => {
+    const triesByItself = isRegistered() && transport.isConnected();
+    isNetworkNew = true;
+    transport.abandon();
+    if (!triesByItself) registration.tryNow();
   };
-  const heartbeat = createHeartbeat({ ping, isInCall, onSilence: reconnect });
 
   registration.tryNow();
 
   return {
     userAgent,
-    isRegistered: () => registration.state() === 'registered',
-    check: () => {
+    on: events.on,
+    isRegistered,
+    isConnected: () => transport.isConnected(),
+
+    /** A call has begun, so silence must be noticed sooner. */
+    quicken: () => transport.isConnected() && heartbeat.noteTraffic(),
+
+    check: ({ hasNetworkChanged = false } = {}) => {
       const state = registration.state();
-      if (state === 'registered') heartbeat.probe();
-      else if (state === 'offline') registration.tryNow();
+      if (state === 'failed') return registration.catchUp();
+      // A socket that slept past its registration is seldom alive.
+      if (hasNetworkChanged || registration.hasLapsed()) return replaceSocket();
+      if (state === 'offline') return registration.tryNow();
+      registration.catchUp();
+      if (transport.isConnected()) heartbeat.probe();
     },
+
+    wake: ({ keepsSocket }) => {
+      // The waiting call would be sent to the socket that is registering now.
+      const isRegistering = registration.state() === 'connecting';
+      if (!transport.isConnected()) replaceSocket();
+      else if (keepsSocket) registration.refresh();
+      else if (!isRegistering) replaceSocket();
+    },
+
     close: async () => {
-      const wasRegistered = registration.state() === 'registered';
+      const wasRegistered = isRegistered();
       registration.stop();
-      if (wasRegistered) await registrar.unregister().catch(() => {});
+      if (wasRegistered) await registrar.unregister();
       heartbeat.stop();
       await userAgent.stop();
     }

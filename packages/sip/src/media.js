@@ -1,76 +1,142 @@
-import { enoughCandidates } from './gathering.js';
+import { createEmitter } from '@jarang/shared/emitter.js';
+import PQueue from 'p-queue';
 
-const SDP = 'application/sdp';
+import {
+  asHeld,
+  createVersioning,
+  hidesAddresses,
+  refusesAudio,
+  SDP
+} from './sdp.js';
 
-/** One call's audio, as sip.js's SessionDescriptionHandler. */
-export const createMedia = ({ platform, iceServers, onMicrophoneFault }) => {
-  let connection = null;
-  let microphone = null;
-  let stopPlaying = null;
-  let muted = false;
-  let closed = false;
+/**
+ * One call's offers and answers, over as many connections as it needs. Hold is
+ * written only into the copy that is sent: `sound` does the silencing.
+ */
+export const createMedia = ({ firstPeer, openPeer, sound, isOffered }) => {
+  const events = createEmitter();
+  const steps = new PQueue({ concurrency: 1 });
+  const stamp = createVersioning();
+  const peers = new Set();
+  let isHoldAgreed = false;
+  let openOffer = null;
+  let readyAnswer = null;
+  let abort = null;
 
-  const applyMute = () =>
-    microphone?.getAudioTracks().forEach(track => {
-      track.enabled = !muted;
+  const aborted = new Promise((resolve, reject) => {
+    abort = () => reject(new Error('The call has ended'));
+  });
+  aborted.catch(() => {});
+
+  // A closed connection leaves its promises pending for ever.
+  const inTurn = step =>
+    steps.add(() =>
+      peers.size > 0 ? Promise.race([aborted, step()]) : aborted
+    );
+
+  const keep = added => {
+    peers.add(added);
+    added.onStateChange(() => {
+      if (added === peer) events.emit('connection', added.state());
     });
+    return added;
+  };
+  let peer = keep(firstPeer);
 
-  const close = () => {
-    closed = true;
-    stopPlaying?.();
-    connection?.close();
-    if (microphone) platform.closeMicrophone(microphone);
-    connection = null;
-    microphone = null;
-    stopPlaying = null;
+  const dropUnlessUsed = other => {
+    if (other !== peer && peers.delete(other)) other.close();
   };
 
-  const open = async () => {
-    microphone = await platform.openMicrophone().catch(error => {
-      onMicrophoneFault();
-      throw error;
-    });
-    if (closed) {
-      close();
-      throw new Error('The call ended while the microphone was opening');
+  const switchTo = next => {
+    const previous = peer;
+    peer = next;
+    sound.play(next.remoteTrack());
+    dropUnlessUsed(previous);
+  };
+
+  const connect = async next => {
+    await next.send(await sound.microphone());
+    switchTo(next);
+  };
+
+  const write = (sdp, isHeld) => stamp(isHeld ? asHeld(sdp) : sdp);
+
+  const offerFrom = async (source, isHeld) => ({
+    sdp: write(await source.offer(), isHeld),
+    withdraw: () => dropUnlessUsed(source),
+    settle: sdp =>
+      inTurn(async () => {
+        await source.takeAnswer(sdp);
+        await connect(source);
+        isHoldAgreed = isHeld;
+        // Some PBXs answer every hold with `inactive`.
+        if (!isHeld) events.emit('heldByRemote', refusesAudio(sdp));
+      })
+  });
+
+  const offerWhileMicrophoneOpens = async () => {
+    const opening = sound.microphone();
+    const offer = await offerFrom(peer, sound.isHeld());
+    if (peer.state() !== 'new' || !hidesAddresses(offer.sdp)) return offer;
+    await opening;
+    const next = keep(openPeer());
+    await next.offer();
+    switchTo(next);
+    return offerFrom(next, sound.isHeld());
+  };
+
+  const answer = async sdp => {
+    const source = peer.isStrangerTo(sdp) ? keep(openPeer()) : peer;
+    try {
+      sound.microphone();
+      const local = await source.answer(sdp);
+      await connect(source);
+      isHoldAgreed = sound.isHeld();
+      readyAnswer = write(local, isHoldAgreed);
+      events.emit('heldByRemote', refusesAudio(sdp));
+    } finally {
+      dropUnlessUsed(source);
     }
-    applyMute();
-    connection = platform.createPeerConnection({ iceServers });
-    connection.addEventListener('track', ({ track }) => {
-      stopPlaying?.();
-      stopPlaying = platform.play(track);
-    });
-    connection.addTrack(microphone.getAudioTracks()[0], microphone);
+  };
+
+  const close = () => {
+    sound.close();
+    abort();
+    peers.forEach(each => each.close());
+    peers.clear();
   };
 
   return {
+    on: events.on,
     close,
-    hasDescription: contentType => contentType === SDP,
+    peer: () => peer,
+    isHoldAgreed: () => isHoldAgreed,
 
-    getDescription: async () => {
-      if (!connection) await open();
-      const description = await (connection.signalingState ===
-      'have-remote-offer'
-        ? connection.createAnswer()
-        : connection.createOffer());
-      const gathered =
-        !connection.localDescription &&
-        enoughCandidates(connection, iceServers.length > 0);
-      await connection.setLocalDescription(description);
-      await gathered;
-      return { body: connection.localDescription.sdp, contentType: SDP };
-    },
+    /** For a re-INVITE. `isFresh` offers a new connection beside the old one. */
+    offer: ({ isHeld, isFresh }) =>
+      inTurn(() => offerFrom(isFresh ? keep(openPeer()) : peer, isHeld)),
 
-    setDescription: async sdp => {
-      if (!connection) await open();
-      const type =
-        connection.signalingState === 'have-local-offer' ? 'answer' : 'offer';
-      await connection.setRemoteDescription({ type, sdp });
-    },
+    playEarly: sdp =>
+      inTurn(async () => {
+        await peer.takeEarlyAnswer(sdp);
+        await connect(peer);
+      }),
 
-    setMuted: value => {
-      muted = value;
-      applyMute();
+    /** sip.js's SessionDescriptionHandler. */
+    handler: {
+      close,
+      hasDescription: contentType => contentType.toLowerCase().startsWith(SDP),
+      setDescription: async sdp => {
+        const offer = openOffer;
+        openOffer = null;
+        await (isOffered() ? inTurn(() => answer(sdp)) : offer?.settle(sdp));
+      },
+      getDescription: async () => {
+        if (!readyAnswer) openOffer = await inTurn(offerWhileMicrophoneOpens);
+        const body = readyAnswer ?? openOffer.sdp;
+        readyAnswer = null;
+        return { body, contentType: SDP };
+      }
     }
   };
 };

@@ -1,6 +1,7 @@
 import { Refusal } from '@jarang/shared/errors.js';
 
 import { addressOf } from './addresses.js';
+import { finalResponse } from './waiting.js';
 
 // Four fifths of this is the 300 s between refreshes.
 const WANTED_EXPIRY_S = 375;
@@ -28,30 +29,24 @@ export const createRegistrar = userAgent => {
   const { uri } = userAgent.configuration;
   let previous = null;
 
-  const send = expires =>
-    new Promise((resolve, reject) => {
-      const timer = setTimeout(
-        () => reject(new Refusal('pbx_unreachable')),
-        ANSWER_TIMEOUT_MS
-      );
-      const settle = ({ message }) => {
-        clearTimeout(timer);
-        resolve(message);
-      };
-      previous = core.makeOutgoingRequestMessage(
-        'REGISTER',
-        addressOf('', uri.host),
-        uri,
-        uri,
-        previous ? { callId: previous.callId, cseq: previous.cseq + 1 } : {},
-        [`Contact: ${userAgent.contact}`, `Expires: ${expires}`]
-      );
-      core.register(previous, {
-        onAccept: settle,
-        onRedirect: settle,
-        onReject: settle
-      });
-    });
+  const send = async expires => {
+    // Giving the socket up fails the request too.
+    const timer = setTimeout(
+      () => userAgent.transport.abandon(),
+      ANSWER_TIMEOUT_MS
+    );
+    previous = core.makeOutgoingRequestMessage(
+      'REGISTER',
+      addressOf('', uri.host),
+      uri,
+      uri,
+      previous ? { callId: previous.callId, cseq: previous.cseq + 1 } : {},
+      [`Contact: ${userAgent.contact}`, `Expires: ${expires}`]
+    );
+    const response = await finalResponse(it => core.register(previous, it));
+    clearTimeout(timer);
+    return response;
+  };
 
   const grantedBy = response => {
     const ours = response

@@ -1,4 +1,5 @@
-const CONNECT_TIMEOUT_MS = 5000;
+import { createOutbox } from './outbox.js';
+import { tidyMessage } from './tidying.js';
 
 /**
  * sip.js's transport, on a socket that can be given up at once: closing a
@@ -8,7 +9,11 @@ export class SocketTransport {
   #socket = null;
   #opening = null;
   #isOpen = false;
+  #outbox = createOutbox();
   #options;
+
+  /** How long the last socket took to open. */
+  handshakeMs = 0;
 
   constructor(logger, options) {
     this.#options = options;
@@ -21,28 +26,63 @@ export class SocketTransport {
 
   connect() {
     if (this.#isOpen) return Promise.resolve();
-    this.abandon();
+    this.#close();
     return new Promise((resolve, reject) => {
-      const socket = this.#options.openSocket(this.#options.url);
-      const timer = setTimeout(() => this.abandon(), CONNECT_TIMEOUT_MS);
+      const { openSocket, url, connectLimitMs } = this.#options;
+      const startedAt = Date.now();
+      const socket = openSocket(url);
+      const timer = setTimeout(() => this.#close(), connectLimitMs());
       this.#socket = socket;
       this.#opening = { timer, reject };
+      socket.binaryType = 'arraybuffer';
       socket.onopen = () => {
         clearTimeout(timer);
+        this.handshakeMs = Date.now() - startedAt;
         this.#opening = null;
         this.#isOpen = true;
         resolve();
         this.onConnect?.();
       };
       socket.onmessage = ({ data }) => this.#receive(data);
-      socket.onclose = () => this.#lose();
+      socket.onclose = () => this.abandon();
       // A close always follows.
       socket.onerror = () => {};
     });
   }
 
-  /** Forgets the socket without waiting for the other side. */
+  /** Counts the socket as lost, without waiting for the other side. */
   abandon() {
+    const wasOpen = this.#isOpen;
+    this.#close();
+    if (!wasOpen) return;
+    const failures = this.#outbox.takeFailures();
+    this.onDisconnect?.();
+    failures.forEach(response => this.onMessage?.(response));
+  }
+
+  async send(message) {
+    if (this.#isOpen) {
+      this.#socket.send(message);
+      this.#outbox.noteSent(message);
+    } else if (!this.#outbox.keep(message)) {
+      throw new Error('The SIP socket is closed');
+    }
+  }
+
+  /** Sends the hang-ups and replies that earlier sockets did not deliver. */
+  sendWaiting() {
+    this.#outbox.takeWaiting().forEach(message => this.send(message));
+  }
+
+  async disconnect() {
+    this.#close();
+  }
+
+  async dispose() {
+    this.#close();
+  }
+
+  #close() {
     const socket = this.#socket;
     if (!socket) return;
     Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
@@ -54,27 +94,13 @@ export class SocketTransport {
     this.#opening = null;
   }
 
-  async send(message) {
-    if (!this.#isOpen) throw new Error('The SIP socket is closed');
-    this.#socket.send(message);
-  }
-
-  async disconnect() {
-    this.abandon();
-  }
-
-  async dispose() {
-    this.abandon();
-  }
-
   #receive(data) {
     this.#options.onTraffic();
-    if (typeof data === 'string' && data.trim()) this.onMessage?.(data);
-  }
-
-  #lose() {
-    const wasOpen = this.#isOpen;
-    this.abandon();
-    if (wasOpen) this.onDisconnect?.();
+    const text = (
+      typeof data === 'string' ? data : new TextDecoder().decode(data)
+    ).trimStart();
+    if (!text) return;
+    this.#outbox.noteReceived(text);
+    this.onMessage?.(tidyMessage(text));
   }
 }

@@ -1,0 +1,66 @@
+const KEEP_MS = 600_000;
+const ECHOED_HEADERS = /^(Via|From|To|Call-ID|CSeq):[^\r]*/gm;
+
+const isResponse = text => text.startsWith('SIP/');
+const isAck = text => text.startsWith('ACK ');
+const awaitsResponse = text => !isResponse(text) && !isAck(text);
+const endsCall = text => /^(BYE|CANCEL) /.test(text);
+
+const transactionOf = text =>
+  [/;\s*branch=([^;,\s]+)/i, /^CSeq\s*:\s*\d+\s+(\w+)/im]
+    .map(pattern => pattern.exec(text)?.[1])
+    .join();
+
+// RFC 3261, 8.1.3.1: a transport's failure counts as 503.
+const failureOf = request =>
+  [
+    'SIP/2.0 503 Connection Lost',
+    ...request.match(ECHOED_HEADERS),
+    '\r\n'
+  ].join('\r\n');
+
+// With a branch of its own, it also acknowledges a 200 that we never received.
+const asAckOfSuccess = ack => ack.replace(/;branch=[^;\s]+/, '$&.late');
+
+/**
+ * What a lost socket owes the PBX. Hang-ups and replies wait for the next
+ * socket. Other requests fail at once, where sip.js would wait 32 s or for ever.
+ */
+export const createOutbox = () => {
+  const unanswered = new Map();
+  const waiting = new Map();
+
+  const wait = text =>
+    waiting.set(transactionOf(text), { text, until: Date.now() + KEEP_MS });
+
+  return {
+    noteSent: text => {
+      if (awaitsResponse(text)) unanswered.set(transactionOf(text), text);
+    },
+
+    noteReceived: text => {
+      if (/^SIP\/2\.0 [2-6]/.test(text)) unanswered.delete(transactionOf(text));
+    },
+
+    /** Says whether the message can wait for the next socket. */
+    keep: text => {
+      if (awaitsResponse(text) && !endsCall(text)) return false;
+      wait(isAck(text) ? asAckOfSuccess(text) : text);
+      return true;
+    },
+
+    /** Gives a response for each request that went down with the socket. */
+    takeFailures: () => {
+      const requests = [...unanswered.values()];
+      unanswered.clear();
+      requests.filter(endsCall).forEach(wait);
+      return requests.filter(text => !endsCall(text)).map(failureOf);
+    },
+
+    takeWaiting: () => {
+      const kept = [...waiting.values()];
+      waiting.clear();
+      return kept.filter(it => it.until > Date.now()).map(it => it.text);
+    }
+  };
+};
