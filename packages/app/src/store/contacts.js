@@ -2,9 +2,11 @@ import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
 import { sessionHook } from '../context';
+import { MAX_VCARD_BYTES, planContactImport } from '../rules/contactImport';
+import { writeCards } from '../rules/vcardWriter';
 
 /** Contacts, each stored with its ContactPhones, so that none is left behind. */
-export const createContacts = ({ list, newId }) =>
+export const createContacts = ({ list, files, newId }) =>
   createStore(
     subscribeWithSelector((set, get) => {
       const show = contacts => set({ contacts, status: 'ready' });
@@ -42,7 +44,32 @@ export const createContacts = ({ list, newId }) =>
           return contact;
         },
 
-        remove: id => list.remove(id).then(show)
+        remove: id => list.remove(id).then(show),
+
+        /** Gives the report, or null if no file was chosen. */
+        importCards: async () => {
+          const bytes = await files.pick({ maxBytes: MAX_VCARD_BYTES });
+          if (!bytes) return null;
+          const { drafts, ...report } = await planContactImport(
+            bytes,
+            get().contacts
+          );
+          try {
+            show(await list.add(drafts.map(draft => contactFrom(draft))));
+          } catch (error) {
+            // Storage may have taken some of them before it filled up.
+            await get().load();
+            throw error;
+          }
+          return { ...report, addedCount: drafts.length };
+        },
+
+        exportCards: () =>
+          files.share({
+            name: 'contacts.vcf',
+            mimeType: 'text/vcard',
+            text: writeCards(get().contacts)
+          })
       };
     })
   );

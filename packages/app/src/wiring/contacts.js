@@ -4,6 +4,7 @@ import { createContacts } from '../store/contacts';
 export const wireContacts = (session, { adapters }) => {
   const contacts = createContacts({
     list: openChunkedList(session.storage, 'contacts'),
+    files: adapters.files,
     newId: adapters.newId
   });
   contacts.getState().load();
