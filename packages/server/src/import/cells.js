@@ -9,7 +9,7 @@ import {
 
 const NOTHING =
   /^(?:[-–—_.]+|#?n\/a|#?н\/д|null|none|нет|б\/н|yo.?q|йў[кқ]|Microsoft\.ActiveDirectory\..*)$/i;
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
 // csvde writes any text beyond ASCII as UTF-8 in hexadecimal.
 const HEX_TEXT = /^X'((?:[0-9a-f]{2})+)'$/i;
 const TEXT_GUARD = /^="(.*)"$|^'(?=[\d+])(.*)$/;
@@ -35,7 +35,9 @@ export const cleanCell = (cell = '') => {
 
 /** Gives the digits of 2044.0, 2,044 and 9.98900000044E+11. */
 export const wholeNumber = text => {
-  if (/^\d+[.,]00?$/.test(text)) return text.split(/[.,]/)[0];
+  if (/^\d+(?:[ ,.]\d{3})*[.,]00?$/.test(text)) {
+    return text.replace(/[.,]00?$|\D/g, '');
+  }
   if (/^(?:\d\d?,\d{3}|\d{1,3}(?:,\d{3}){2,})$/.test(text)) {
     return text.replaceAll(',', '');
   }
@@ -54,7 +56,7 @@ const splitAtSpaces = text =>
 
 /** The numbers in one cell, each still as it was written. */
 export const splitNumbers = (cell = '') =>
-  wholeNumber(cleanCell(cell.trim().replaceAll('\n', ';')))
+  wholeNumber(cleanCell(cell.normalize('NFKC').trim().replaceAll('\n', ';')))
     .replace(EXTENSION_SUFFIX, ';$1')
     .replace(PHONE_LABEL, ';')
     .split(/[,;/|]| (?=\(?\+)/)

@@ -66,7 +66,7 @@ const takeSecret = ({ values: { sipSecret }, next, warnings }, key) => {
 export const settleSecrets = (rows, key) => {
   const moves = rows.filter(
     ({ employee, next }) =>
-      lineOf(employee) && employee.extension !== next.extension
+      employee?.username && employee.extension !== next.extension
   );
   const before = holdersAmong(
     moves.filter(row => !row.next.disabled).map(row => row.employee)

@@ -1,5 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import intersection from 'lodash/intersection.js';
 import snakeCase from 'lodash/snakeCase.js';
 
 import { accounts } from '../accounts/tables.js';
@@ -38,47 +40,55 @@ export const selectEveryone = db =>
     .from(employees)
     .leftJoin(accounts, eq(accounts.id, employees.id));
 
-// The rows travel as one JSON value: binding each cell takes several times as
-// long as the insert itself.
-const upsert = (tx, table, fields, rows) => {
-  const list = write => sql.join(['id', ...fields].map(write), sql`, `);
+/**
+ * Writes `fields` from each row and `common` to all. The rows travel as one
+ * JSON value, which is far quicker than binding each cell.
+ */
+const upsert = (tx, table, fields, rows, common = {}) => {
+  const own = ['id', ...fields];
+  const all = [...own, ...Object.keys(common)];
+  const list = items => sql.join(items, sql`, `);
   const column = field => sql.identifier(snakeCase(field));
   const typed = field =>
     sql`${sql.identifier(field)} ${sql.raw(table[field].getSQLType())}`;
+  const renewed = field => sql`${column(field)} = excluded.${column(field)}`;
   return tx.execute(sql`
-    insert into ${table} (${list(column)})
-    select * from json_to_recordset(${JSON.stringify(rows)}) as (${list(typed)})
-    on conflict (id) do update
-    set ${list(field => sql`${column(field)} = excluded.${column(field)}`)}`);
+    insert into ${table} (${list(all.map(column))})
+    select ${list([sql`*`, ...Object.values(common)])}
+    from json_to_recordset(${JSON.stringify(rows, own)})
+      as (${list(own.map(typed))})
+    on conflict (id) do update set ${list(all.map(renewed))}`);
 };
 
 /** Phones hear only of changes to what they show. */
-const isPublic = field =>
-  EMPLOYEE_FIELDS.includes(field) ||
-  field === 'username' ||
-  field === 'disabled';
+const writeEmployees = (tx, changes, stamp) => {
+  const shown = [...EMPLOYEE_FIELDS, 'username', 'disabled'];
+  const rows = changes
+    .filter(({ fields }) => fields.some(field => shown.includes(field)))
+    .map(({ after }) => after);
+  return upsert(tx, employees, EMPLOYEE_FIELDS, rows, stamp);
+};
+
+/** Only what changed: accounts are also edited outside the directory's lock. */
+const writeAccounts = async (tx, changes) => {
+  for (const group of Object.values(groupBy(changes, 'fields'))) {
+    const fields = intersection(group[0].fields, ACCOUNT_FIELDS);
+    if (fields.length === 0) continue;
+    const rows = group.map(({ after }) => after);
+    await upsert(tx, accounts, new Set(['username', ...fields]), rows);
+  }
+};
 
 export const writeChanges = async (tx, stamp, changes, onProgress) => {
   let count = 0;
   for (const batch of chunk(changes, BATCH_SIZE)) {
-    const touching = test =>
-      batch.filter(({ fields }) => fields.some(test)).map(({ after }) => after);
-    await upsert(
-      tx,
-      employees,
-      [...EMPLOYEE_FIELDS, ...Object.keys(stamp)],
-      touching(isPublic).map(employee => ({ ...employee, ...stamp }))
-    );
-    await upsert(
-      tx,
-      accounts,
-      ACCOUNT_FIELDS,
-      touching(field => ACCOUNT_FIELDS.includes(field))
-    );
+    await writeEmployees(tx, batch, stamp);
+    await writeAccounts(tx, batch);
     count += batch.length;
     await onProgress(`Saving ${count} of ${changes.length} changes`);
   }
-  // Until its next round, PostgreSQL would plan for the table as it was.
-  if (count >= BATCH_SIZE)
+  // Until its next round, PostgreSQL would plan for the tables as they were.
+  if (count >= BATCH_SIZE) {
     await tx.execute(sql`analyze ${employees}, ${accounts}`);
+  }
 };

@@ -2,7 +2,7 @@ import { Refusal } from '@jarang/shared/errors.js';
 
 import { badRow, cleanCell } from './cells.js';
 import { readExtensions, readPerson, readSecret } from './person.js';
-import { isPbxExport } from './table.js';
+import { isPbxExport, keyColumn } from './table.js';
 
 const PERSON_CLASS = /(?:^|;)(?:user|contact|\w*person)$/i;
 
@@ -12,8 +12,11 @@ const isFilled = cell => cell.trim() !== '';
 const isAboutNobody = ({ cells }, { header, columns }) => {
   const objectClass = cells[columns.objectClass?.[0]]?.trim();
   if (objectClass && !PERSON_CLASS.test(objectClass)) return true;
-  const repeats = (cell, index) => cell === header[index] && isFilled(cell);
-  return cells.filter(repeats).length >= 2;
+  const key = keyColumn(columns);
+  return (
+    cells[key] === header[key] ||
+    cells.every((cell, index) => !isFilled(cell) || cell === header[index])
+  );
 };
 
 /** The text of a row such as "Finance", alone across the table, or null. */
@@ -60,6 +63,17 @@ const readRow = ({ cells }, table, context) => {
   }
 };
 
+/** CSV keeps only the top of a merged cell, and the rest looks like no value. */
+const warnOfLostMerges = rows => {
+  const departments = rows.map(row => row.values?.department);
+  const named = departments.filter(Boolean);
+  const blank = rows[departments.indexOf('')];
+  if (blank && departments[0] && new Set(named).size === named.length) {
+    blank.warning =
+      'the department is empty, here and perhaps below; if the one above applies, merge the cells in an XLSX file or fill them in';
+  }
+};
+
 /** Gives `{ place, cells }` for each row, with its `values` or its `fault`. */
 export const readRows = (table, { country, namesSheet }) => {
   const rows = [];
@@ -78,5 +92,6 @@ export const readRows = (table, { country, namesSheet }) => {
       heading = text;
     }
   }
+  warnOfLostMerges(rows);
   return rows;
 };

@@ -3,14 +3,12 @@ import maxBy from 'lodash/maxBy.js';
 import { mapColumns } from './headers.js';
 import { MAX_HEAD_ROWS } from './limits.js';
 
+/** The column that no file can do without: the name, or a PBX's secret. */
+export const keyColumn = ({ fullName, lastName, firstName, sipSecret }) =>
+  (fullName ?? lastName ?? firstName ?? sipSecret)?.[0];
+
 const isUsable = columns =>
-  Object.keys(columns).length >= 2 &&
-  Boolean(
-    columns.fullName ??
-    columns.lastName ??
-    columns.firstName ??
-    columns.sipSecret
-  );
+  keyColumn(columns) !== undefined && Object.keys(columns).length >= 2;
 
 /** Joins a header of two rows, such as "Phone" over "Internal" and "Mobile". */
 const joinedHeader = (upper, lower, choices) => {
