@@ -25,6 +25,13 @@ const createEchoPlatform = () => {
 export const startEchoPhone = ({ sip, displayName }) => {
   const engine = createEngine(createEchoPlatform());
   engine.on('incoming', ({ id }) => setTimeout(engine.answer, RING_MS, id));
+  // She has one voice, so a second caller hears busy.
+  const calls = new Set();
+  engine.on('callState', ({ id, state }) => {
+    if (state === 'ended') calls.delete(id);
+    else calls.add(id);
+    engine.setDoNotDisturb(calls.size > 0);
+  });
   engine.register({ ...sip, displayName, deviceId: 'echo' });
   return engine;
 };

@@ -1,24 +1,78 @@
-import { followUp, headerOf, hostOf } from './sipText.js';
+import {
+  followUp,
+  headerOf,
+  hostOf,
+  responseTo,
+  senderOf,
+  userOf
+} from './sipText.js';
 
 const ANSWERED_ELSEWHERE = [['Reason', 'SIP;cause=200']];
 
-/** Rings every phone of one extension, and gives the caller a single outcome. */
-export const createFork = ({ invite, caller, send, onDone }) => {
+/**
+ * Rings every phone of one extension, and gives the caller a single outcome.
+ * The call is reported for each sleeping phone, and waits `waitMs` for it.
+ */
+export const createFork = ({ invite, send, reportCall, waitMs, onDone }) => {
+  const caller = senderOf(invite);
   const ringing = new Map();
+  const sleeping = new Set();
+  let failure = responseTo(invite, 480, 'Unavailable');
   let isAnswered = false;
+  let timer = null;
 
-  const cancel = extraHeaders =>
+  const report = (event, contact) => {
+    const from = headerOf(invite, 'From');
+    reportCall({
+      event,
+      callId: headerOf(invite, 'Call-ID'),
+      extension: userOf(invite.uri),
+      device: userOf(contact),
+      from: userOf(from),
+      fromName: /^"(.*)"/.exec(from)?.[1].replace(/\\(.)/g, '$1') ?? ''
+    });
+  };
+
+  const stopWaiting = event => {
+    clearTimeout(timer);
+    sleeping.forEach(contact => report(event, contact));
+    sleeping.clear();
+    finishIfIdle();
+  };
+
+  const finishIfIdle = () => {
+    if (ringing.size > 0 || sleeping.size > 0) return;
+    clearTimeout(timer);
+    if (!isAnswered) send(caller, failure);
+    onDone();
+  };
+
+  const stopRinging = extraHeaders =>
     ringing.forEach((branch, phone) =>
       send(phone, followUp(branch, 'CANCEL', { extraHeaders }))
     );
 
-  return {
-    cancel,
+  const ring = contact => {
+    const branch = { ...invite, uri: contact };
+    ringing.set(hostOf(contact), branch);
+    send(hostOf(contact), branch);
+  };
 
-    ring: contact => {
-      const branch = { ...invite, uri: contact };
-      ringing.set(hostOf(contact), branch);
-      send(hostOf(contact), branch);
+  return {
+    ring,
+
+    waitFor: contact => {
+      sleeping.add(contact);
+      timer ??= setTimeout(stopWaiting, waitMs, 'missed').unref();
+      report('ringing', contact);
+    },
+
+    onRegistered: contact => sleeping.delete(contact) && ring(contact),
+
+    cancel: () => {
+      failure = responseTo(invite, 487, 'Request Terminated');
+      stopRinging();
+      stopWaiting('missed');
     },
 
     onResponse: (phone, response) => {
@@ -29,12 +83,12 @@ export const createFork = ({ invite, caller, send, onDone }) => {
       if (response.status < 300) {
         isAnswered = true;
         send(caller, response);
-        cancel(ANSWERED_ELSEWHERE);
-      } else {
-        send(phone, followUp(branch, 'ACK', { to: headerOf(response, 'To') }));
-        if (ringing.size === 0 && !isAnswered) send(caller, response);
+        stopRinging(ANSWERED_ELSEWHERE);
+        return stopWaiting('answered_elsewhere');
       }
-      if (ringing.size === 0) onDone();
+      failure = response;
+      send(phone, followUp(branch, 'ACK', { to: headerOf(response, 'To') }));
+      finishIfIdle();
     }
   };
 };

@@ -1,4 +1,4 @@
-import { headerOf, responseTo, userOf } from './sipText.js';
+import { contactOf, headerOf, responseTo, userOf } from './sipText.js';
 
 export const createRegistrar = () => {
   const bindings = new Map();
@@ -9,7 +9,7 @@ export const createRegistrar = () => {
         .map(([contact]) => contact),
 
     register: request => {
-      const contact = /<(.+?)>/.exec(headerOf(request, 'Contact'))[1];
+      const contact = contactOf(request);
       const seconds = Number(headerOf(request, 'Expires') ?? 3600);
       bindings.set(contact, {
         extension: userOf(headerOf(request, 'From')),

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 /** Reads a SIP message into `{ method, uri }` or `{ status }`, headers and body. */
 export const parseSip = text => {
   const headEnd = text.indexOf('\r\n\r\n');
@@ -70,3 +72,36 @@ export const followUp = (invite, method, { to, extraHeaders = [] } = {}) => ({
     ...extraHeaders
   ]
 });
+
+// A WebSocket phone makes up one host name for its Via and its Contact.
+export const senderOf = message =>
+  /\s([^;:]+)/.exec(headerOf(message, 'Via'))[1];
+
+/** A copy of the message, with these headers in place of its own. */
+export const withHeaders = (message, headers) => {
+  const isReplaced = isNamed(
+    ...Object.keys(headers).map(it => it.toLowerCase())
+  );
+  return {
+    ...message,
+    headers: [
+      ...message.headers.filter(header => !isReplaced(header)),
+      ...Object.entries(headers)
+    ]
+  };
+};
+
+/** A request that the PBX makes by itself. */
+export const ownRequest = (method, uri, headers, body) => ({
+  method,
+  uri,
+  headers: Object.entries({
+    Via: `SIP/2.0/WS pbx.invalid;branch=z9hG4bK${randomUUID()}`,
+    Contact: '<sip:pbx@pbx.invalid>',
+    ...headers
+  }),
+  body
+});
+
+export const contactOf = message =>
+  /<(.+?)>/.exec(headerOf(message, 'Contact'))[1];

@@ -7,11 +7,12 @@ const exchange = createScriptedExchange({
   secretOf: extension => window.secrets[extension]
 });
 
+window.exchange = exchange;
 window.phones = [];
 window.addPhone = kind => {
   const engine = kind === 'sip' ? createSipEngine() : exchange.createEngine();
   const log = [];
-  for (const event of ['registration', 'incoming', 'callState']) {
+  for (const event of ['registration', 'incoming', 'callState', 'voicemail']) {
     engine.on(event, data => log.push({ event, ...data }));
   }
   return window.phones.push({ engine, log }) - 1;

@@ -2,18 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 
-import { addPhone, serveEnginePage } from './phones.js';
+import { watchPbx } from './oddPbx.js';
+import { addPhone, serveEnginePage, TONES } from './phones.js';
 import { startPbx } from '../../../dev/pbx/index.js';
 import { test as base, expect } from '../../support/fixtures.js';
 
 export { expect };
 
-export const TONES = { 2040: 440, 2045: 880, 2042: 1240 };
 const SECRETS = { 2040: 'anor', 2045: 'behi', 2042: 'gilos' };
 
 export const test = base.extend({
   // sip or scripted
   kind: ['sip', { option: true }],
+  wakeWaitMs: [30_000, { option: true }],
 
   enginePageUrl: [
     async ({ browserName: _ }, provide) => {
@@ -25,9 +26,14 @@ export const test = base.extend({
     { scope: 'worker' }
   ],
 
-  pbx: async ({ kind: _ }, provide) => {
-    const pbx = await startPbx({ secretOf: extension => SECRETS[extension] });
-    await provide(pbx);
+  pbx: async ({ wakeWaitMs }, provide) => {
+    const reports = [];
+    const pbx = await startPbx({
+      secretOf: extension => SECRETS[extension],
+      reportCall: report => reports.push(report),
+      waitMs: wakeWaitMs
+    });
+    await provide({ ...pbx, ...watchPbx(pbx), reports });
     await pbx.close();
   },
 
@@ -41,7 +47,7 @@ export const test = base.extend({
         await page.goto(enginePageUrl);
         await page.evaluate(secrets => (window.secrets = secrets), SECRETS);
       }
-      const phone = await addPhone(page, kind);
+      const phone = await addPhone(page, kind, extension);
       await phone.do('register', {
         host: '127.0.0.1',
         port: pbx.port,
@@ -58,5 +64,9 @@ export const test = base.extend({
       if (!details) await phone.expectLine({ state: 'registered' });
       return phone;
     });
-  }
+  },
+
+  aziz: async ({ phone }, provide) => provide(await phone('2040')),
+  dilnoza: async ({ phone }, provide) => provide(await phone('2045')),
+  olga: async ({ phone }, provide) => provide(await phone('2042'))
 });
