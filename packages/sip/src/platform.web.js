@@ -1,3 +1,5 @@
+import { tap } from './audioTap.web.js';
+
 const speakers = new Set();
 let outputId = '';
 
@@ -12,6 +14,8 @@ export const platform = {
   openMicrophone: () => navigator.mediaDevices.getUserMedia({ audio: true }),
 
   closeMicrophone: stream => stream.getTracks().forEach(track => track.stop()),
+
+  tap,
 
   play: track => {
     const speaker = new Audio();
