@@ -44,7 +44,7 @@ function* buildSearch(unsorted, describe) {
       const number = stripNumber(query);
       if (!/^\+?\d+$/.test(number)) return byWords(query);
       if (number.startsWith('+')) return byPhone(number);
-      return merge(byExtension(number), byWords(query), byPhone(number));
+      return merge(byWords(number), byPhone(number));
     },
 
     /** What keypad presses may mean: extensions, then names, then phones. */

@@ -1,7 +1,8 @@
-import memoize from 'lodash/memoize';
 import minBy from 'lodash/minBy';
 
-import { buildKeyIndex } from './keyIndex';
+import { buildKeyIndex, countRows, pickItems } from './keyIndex';
+import { createKeyTree, spansOf } from './keyTree';
+import { remember } from './remember';
 import { keypadDigitsOf, spellingOf, wordsOf } from './spelling';
 
 const LETTERS = 'L';
@@ -27,29 +28,29 @@ const runsOf = digits => {
 };
 
 const indexDigits = (items, describe) => {
-  const letterKeys = memoize(text =>
+  const letterKeys = remember(text =>
     wordsOf(text).map(word => LETTERS + keypadDigitsOf(spellingOf(word)))
   );
-  return buildKeyIndex(items.length, row => {
+  return buildKeyIndex(items, (row, add) => {
     const { name, phones } = describe(items[row]);
-    return [].concat(
-      ...name.split(' ').map(part => letterKeys(part)),
-      ...phones.map(phone => runsOf(digitsOf(phone)))
-    );
+    name.split(' ').forEach(part => letterKeys(part).forEach(add));
+    phones.forEach(phone => runsOf(digitsOf(phone)).forEach(add));
   });
 };
 
 /** Finds items by any part of a phone number, or a name's keypad letters. */
 export function* buildDigitSearch(items, describe) {
-  const { spansOf, countRows, pick } = yield* indexDigits(items, describe);
+  const index = yield* indexDigits(items, describe);
+  const tree = createKeyTree(index.keys);
   return {
-    byLetters: digits => pick(spansOf(LETTERS + digits), items),
+    byLetters: digits => pickItems(index, spansOf(tree, LETTERS + digits)),
 
     byPhone: typed => {
       const digits = significant(typed);
-      const rarest = minBy(runsOf(digits).map(spansOf), countRows) ?? [];
-      const candidates = pick(rarest, items);
-      if (digits.length === RUN_LENGTH) return candidates;
+      const runs = runsOf(digits).map(run => spansOf(tree, run));
+      const rarest = minBy(runs, spans => countRows(index, spans)) ?? [];
+      const candidates = pickItems(index, rarest);
+      if (runs.length === 1) return candidates;
       const hasDigits = phone => digitsOf(phone).includes(digits);
       return candidates.filter(item => describe(item).phones.some(hasDigits));
     }

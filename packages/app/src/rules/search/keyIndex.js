@@ -1,108 +1,75 @@
 import { repeat, sortedOrder } from '../slices';
 
-/** The first place in `keys[from..to)` whose key is not below `text`. */
-const lowerBound = (keys, text, from, to) => {
-  while (from < to) {
-    const middle = (from + to) >>> 1;
-    if (keys[middle] < text) from = middle + 1;
-    else to = middle;
-  }
-  return from;
-};
-
-function* collectKeys(rowCount, keysOf) {
+function* collectKeys(rowCount, addKeysOf) {
   const ids = new Map();
-  const found = [];
-  const used = [];
-  const rowStarts = new Int32Array(rowCount + 1);
+  const distinct = [];
+  const counts = [];
+  const uses = [];
+  const rowEnds = new Int32Array(rowCount);
   const add = key => {
     let id = ids.get(key);
-    if (id === undefined) ids.set(key, (id = found.push(key) - 1));
-    used.push(id);
+    if (id === undefined) {
+      ids.set(key, (id = distinct.push(key) - 1));
+      counts.push(0);
+    }
+    counts[id]++;
+    uses.push(id);
   };
   yield* repeat(rowCount, row => {
-    keysOf(row).forEach(add);
-    rowStarts[row + 1] = used.length;
+    addKeysOf(row, add);
+    rowEnds[row] = uses.length;
   });
-
-  const order = yield* sortedOrder(found);
-  const keys = new Array(order.length);
-  const placeOf = new Int32Array(order.length);
-  yield* repeat(order.length, place => {
-    keys[place] = found[order[place]];
-    placeOf[order[place]] = place;
-  });
-  const rowKeys = new Int32Array(used.length);
-  yield* repeat(used.length, at => {
-    rowKeys[at] = placeOf[used[at]];
-  });
-  return { keys, rowStarts, rowKeys };
-}
-
-function* listRowsByKey({ keys, rowStarts, rowKeys }) {
-  const keyStarts = new Int32Array(keys.length + 1);
-  yield* repeat(rowKeys.length, at => keyStarts[rowKeys[at] + 1]++);
-  yield* repeat(keys.length, key => (keyStarts[key + 1] += keyStarts[key]));
-
-  const free = keyStarts.slice();
-  const keyRows = new Int32Array(rowKeys.length);
-  yield* repeat(rowStarts.length - 1, row => {
-    for (let at = rowStarts[row]; at < rowStarts[row + 1]; at++) {
-      keyRows[free[rowKeys[at]]++] = row;
-    }
-  });
-  return { keyStarts, keyRows };
+  return { distinct, counts, uses, rowEnds };
 }
 
 /**
- * Sorts the rows' distinct keys, so that those with one prefix form a span,
- * `{ prefix, from, to }`. Flat arrays lead both ways: key k is in the rows
- * `keyRows[keyStarts[k]..keyStarts[k + 1])`, and row r has the keys
- * `rowKeys[rowStarts[r]..rowStarts[r + 1])`.
+ * Sorts the keys that `addKeysOf(row, add)` gives, and lays out their rows in
+ * the same order: key k is in `rows[starts[k]..starts[k + 1])`. So the keys with
+ * one prefix form a span, `{ from, to }`, and their rows lie side by side.
  */
-export function* buildKeyIndex(rowCount, keysOf) {
-  const byRow = yield* collectKeys(rowCount, keysOf);
-  const byKey = yield* listRowsByKey(byRow);
-  const { keys } = byRow;
+export function* buildKeyIndex(items, addKeysOf) {
+  const { distinct, counts, uses, rowEnds } = yield* collectKeys(
+    items.length,
+    addKeysOf
+  );
+  const order = yield* sortedOrder(distinct);
+  const keys = new Array(order.length);
+  const starts = new Int32Array(order.length + 1);
+  const free = new Int32Array(order.length);
+  yield* repeat(order.length, key => {
+    const id = order[key];
+    keys[key] = distinct[id];
+    free[id] = starts[key];
+    starts[key + 1] = starts[key] + counts[id];
+  });
 
-  /** The part of a span that goes on with `letters`, or null. */
-  const narrow = (span, letters) => {
-    const prefix = span.prefix + letters;
-    const from = lowerBound(keys, prefix, span.from, span.to);
-    if (from === span.to || !keys[from].startsWith(prefix)) return null;
-    const to = lowerBound(keys, `${prefix}\uffff`, from + 1, span.to);
-    return { prefix, from, to, cost: 0 };
-  };
-
-  const spansOf = prefix => {
-    const span = narrow({ prefix: '', from: 0, to: keys.length }, prefix);
-    return span ? [span] : [];
-  };
-
-  const countRows = spans =>
-    spans.reduce(
-      (sum, { from, to }) => sum + byKey.keyStarts[to] - byKey.keyStarts[from],
-      0
-    );
-
-  /** `valueAt[row]` for each row in the spans, once, in the spans' order. */
-  const isTaken = new Uint8Array(rowCount);
-  const pick = (spans, valueAt) => {
-    const { keyStarts, keyRows } = byKey;
-    const taken = isTaken.fill(0);
-    const picked = new Array(Math.min(rowCount, countRows(spans)));
-    let count = 0;
-    for (const { from, to } of spans) {
-      for (let at = keyStarts[from], end = keyStarts[to]; at < end; at++) {
-        const row = keyRows[at];
-        if (taken[row]) continue;
-        taken[row] = 1;
-        picked[count++] = valueAt ? valueAt[row] : row;
-      }
+  const rows = new Int32Array(uses.length);
+  yield* repeat(items.length, row => {
+    for (let at = row && rowEnds[row - 1], end = rowEnds[row]; at < end; at++) {
+      rows[free[uses[at]]++] = row;
     }
-    picked.length = count;
-    return picked;
-  };
-
-  return { ...byRow, narrow, spansOf, countRows, pick };
+  });
+  return { items, keys, starts, rows, marks: new Uint8Array(items.length) };
 }
+
+export const countRows = ({ starts }, spans) =>
+  spans.reduce((sum, { from, to }) => sum + starts[to] - starts[from], 0);
+
+/** The items in the spans, each once, in the spans' order. */
+export const pickItems = (index, spans) => {
+  if (spans.length === 0) return [];
+  const { items, starts, rows } = index;
+  const isPicked = index.marks.fill(0);
+  const picked = new Array(Math.min(items.length, countRows(index, spans)));
+  let count = 0;
+  for (const { from, to } of spans) {
+    for (let at = starts[from], end = starts[to]; at < end; at++) {
+      const row = rows[at];
+      if (isPicked[row]) continue;
+      isPicked[row] = 1;
+      picked[count++] = items[row];
+    }
+  }
+  picked.length = count;
+  return picked;
+};

@@ -1,3 +1,7 @@
+import groupBy from 'lodash/groupBy';
+
+import { branchesOf, descend } from './keyTree';
+
 const VOWEL = '[aeiouö]';
 const CONSONANT = '[^aeiouöy]';
 
@@ -55,81 +59,93 @@ const UNFINISHED = [
   ['y', ['a', 'o', 'u', ' '], { after: 'i' }]
 ];
 
-const stepsFor = (typed, others, { after, before = '' } = {}) => {
+const ruleFor = (typed, stored, { after, before = '' } = {}) => {
   const behind = after ? `(?<=${after})` : '';
+  const isPlain = typed.length === 1 && !after && !before;
   return {
-    first: typed.charAt(0),
-    pattern: new RegExp(`${behind}${typed}(?=${before})`, 'y'),
-    steps: others.map(stored => ({ length: typed.length, stored, cost: 1 }))
+    typed,
+    stored,
+    first: stored.charAt(0),
+    pattern: isPlain ? null : new RegExp(`${behind}${typed}(?=${before})`, 'y')
   };
 };
 
-const RULES = new Map();
-for (const rule of [
-  ...ALIKE.flatMap(([group, where]) =>
-    group.map(typed =>
-      stepsFor(
-        typed,
-        group.filter(other => other !== typed),
-        where
+// By the first typed letter. Those that insert a letter are under ''.
+const RULES = groupBy(
+  [
+    ...ALIKE.flatMap(([group, where]) =>
+      group.flatMap(typed =>
+        group
+          .filter(stored => stored !== typed)
+          .map(stored => ruleFor(typed, stored, where))
       )
+    ),
+    ...UNFINISHED.flatMap(([typed, endings, where]) =>
+      endings.map(stored => ruleFor(typed, stored, { ...where, before: '$' }))
     )
-  ),
-  ...UNFINISHED.map(([typed, others, where]) =>
-    stepsFor(typed, others, { ...where, before: '$' })
-  )
-]) {
-  RULES.set(rule.first, [...(RULES.get(rule.first) ?? []), rule]);
-}
+  ],
+  rule => rule.typed.charAt(0)
+);
 
-// Gʻafforov, Gafarov. With nothing `stored`, a step repeats the last letter.
-const DOUBLE = { length: 0, stored: null, cost: 1 };
-const UNDOUBLE = { length: 1, stored: '', cost: 1 };
+/** Notes that the first `at` typed letters lead to `node`, at the least cost. */
+const reach = (reached, at, node, cost) => {
+  reached[at] ??= [];
+  const paths = reached[at];
+  for (let i = 0; i < paths.length; i++) {
+    if (paths[i].node !== node) continue;
+    paths[i].cost = Math.min(paths[i].cost, cost);
+    return;
+  }
+  paths.push({ node, cost });
+};
 
-const addSteps = (steps, rules = [], typed, at) => {
-  for (const rule of rules) {
-    rule.pattern.lastIndex = at;
-    if (rule.pattern.test(typed)) steps.push(...rule.steps);
+const applyRules = (rules, { node, cost }, typed, at, reached) => {
+  const branches = branchesOf(node);
+  for (let i = 0; i < rules.length; i++) {
+    const rule = rules[i];
+    if (rule.first && !branches[rule.first]) continue;
+    if (rule.pattern) {
+      rule.pattern.lastIndex = at;
+      if (!rule.pattern.test(typed)) continue;
+    }
+    const next = descend(node, rule.stored);
+    if (next) reach(reached, at + rule.typed.length, next, cost + 1);
   }
 };
 
-/** Each way to read `length` typed letters as `stored`, insertions first. */
-const stepsAt = (typed, at) => {
+const readLetter = (typed, at, reached) => {
+  const paths = reached[at];
   const letter = typed[at];
-  const isInWord = at > 0 && letter >= 'a';
-  const steps = isInWord ? [DOUBLE] : [];
-  addSteps(steps, RULES.get(''), typed, at);
-  steps.push({ length: 1, stored: letter, cost: 0 });
-  addSteps(steps, RULES.get(letter), typed, at);
-  if (isInWord && letter === typed[at - 1]) steps.push(UNDOUBLE);
-  return steps;
-};
+  const rules = RULES[letter];
+  // A letter may be doubled on either side: Gʻafforov, Gafarov.
+  const mayDouble = at > 0 && letter >= 'a';
 
-const keepCheapest = (spans, span) => {
-  const twin = spans.find(other => other.prefix === span.prefix);
-  if (twin) twin.cost = Math.min(twin.cost, span.cost);
-  else spans.push(span);
+  for (let i = 0, count = paths.length; i < count; i++) {
+    const { node, cost } = paths[i];
+    const doubled = mayDouble && branchesOf(node)[node.letter];
+    if (doubled) reach(reached, at, doubled, cost + 1);
+    applyRules(RULES[''], paths[i], typed, at, reached);
+  }
+  for (let i = 0; i < paths.length; i++) {
+    const { node, cost } = paths[i];
+    const next = branchesOf(node)[letter];
+    if (next) reach(reached, at + 1, next, cost);
+    if (rules) applyRules(rules, paths[i], typed, at, reached);
+    if (mayDouble && letter === typed[at - 1]) {
+      reach(reached, at + 1, node, cost + 1);
+    }
+  }
 };
 
 /**
- * The spans of `index` whose keys go on from `roots` with a variant of `typed`.
- * A span's `cost` grows by one for each rule used. Only variants that some key
- * starts with are followed, so the work does not multiply with the rules.
+ * Follows every variant of `typed` down a key tree. `roots` and the results are
+ * paths, `{ node, cost }`, whose cost grows by one for each rule used. A variant
+ * that no key starts with is dropped at once, so rules do not multiply the work.
  */
-export const findVariants = (index, roots, typed) => {
+export const findVariants = (roots, typed) => {
   const reached = [roots.slice()];
   for (let at = 0; at < typed.length && at < reached.length; at++) {
-    const spans = reached[at];
-    if (!spans) continue;
-    for (const { length, stored, cost } of stepsAt(typed, at)) {
-      for (let i = 0, known = spans.length; i < known; i++) {
-        const from = spans[i];
-        const span = index.narrow(from, stored ?? from.prefix.slice(-1));
-        if (!span) continue;
-        span.cost = from.cost + cost;
-        keepCheapest((reached[at + length] ??= []), span);
-      }
-    }
+    if (reached[at]) readLetter(typed, at, reached);
   }
   return reached[typed.length] ?? [];
 };

@@ -1,20 +1,21 @@
-import memoize from 'lodash/memoize';
-import minBy from 'lodash/minBy';
-
-import { buildKeyIndex } from './keyIndex';
+import { createIntersection } from './intersection';
+import { buildKeyIndex, pickItems } from './keyIndex';
+import { createKeyTree, descend, spansOf } from './keyTree';
+import { remember } from './remember';
 import { isCyrillic, spellingOf, wordsOf } from './spelling';
 import { findVariants } from './variants';
 
 // A key is its field, its spelling, a space and its script: "Nkarimov c".
 const NAME = 'N';
 const DETAIL = 'D';
+const ENDINGS = [' c', ' l'];
 // Any variant of a name comes before a department or position.
 const DETAIL_COST = 20;
 const MAX_WORDS = 12;
 
 const HYPHENS = /[-\u2010-\u2015]/g;
 
-const endingOf = word => (isCyrillic(word) ? ' c' : ' l');
+const endingOf = word => ENDINGS[isCyrillic(word) ? 0 : 1];
 
 /** Oq-oltin is also written as one word. */
 const storedWordsOf = text => {
@@ -25,118 +26,85 @@ const storedWordsOf = text => {
 };
 
 const keyMaker = field =>
-  memoize(text =>
+  remember(text =>
     storedWordsOf(text).map(word => field + spellingOf(word) + endingOf(word))
   );
 
 const indexWords = (items, describe) => {
   const nameKeys = keyMaker(NAME);
   const detailKeys = keyMaker(DETAIL);
-  return buildKeyIndex(items.length, row => {
+  return buildKeyIndex(items, (row, add) => {
     const { name, details, extensions } = describe(items[row]);
-    return [].concat(
-      ...name.split(' ').map(part => nameKeys(part)),
-      ...details.map(detail => detailKeys(detail)),
-      extensions.map(extension => NAME + extension + endingOf(extension))
+    name.split(' ').forEach(part => nameKeys(part).forEach(add));
+    details.forEach(detail => detailKeys(detail).forEach(add));
+    extensions.forEach(extension =>
+      add(NAME + extension + endingOf(extension))
     );
   });
 };
 
 /**
- * Spans with a `rank` from 1, best first: the fewest rules, then a whole word
- * in the typed script, a whole word in the other, and a word's start.
+ * Spans with a `rank`, best first: the fewest rules, then a whole word in the
+ * typed script, a whole word in the other, and a word's start.
  */
-const rankSpans = (index, spans, ending) => {
-  const ranked = [];
-  const add = (span, rank) =>
-    span && ranked.push({ from: span.from, to: span.to, rank });
-  for (const span of spans) {
-    const whole = index.narrow(span, ' ');
-    add(whole && index.narrow(span, ending), span.cost * 3 + 1);
-    add(whole, span.cost * 3 + 2);
-    add(span, span.cost * 3 + 3);
-  }
-  return ranked.sort((a, b) => a.rank - b.rank);
-};
-
-/**
- * The sum of each typed word's best rank in a row, or 0 if one is missing. Each
- * takes a word of its own, so "Karimov K" does not find every Karimov.
- */
-const scoreRow = ({ rowStarts, rowKeys }, row, rankTables, taken) => {
-  const end = rowStarts[row + 1];
-  let score = 0;
-  for (let word = 0; word < rankTables.length; word++) {
-    const ranks = rankTables[word];
-    let best = 0;
-    for (let at = rowStarts[row]; at < end; at++) {
-      const rank = ranks[rowKeys[at]];
-      if (!rank || (best && best <= rank)) continue;
-      if (word > 0 && taken.lastIndexOf(at, word - 1) >= 0) continue;
-      best = rank;
-      taken[word] = at;
+const rankSpans = (paths, ending) => {
+  const spans = [];
+  const add = (from, to, rank) => from < to && spans.push({ from, to, rank });
+  paths.forEach(({ node, cost }) => {
+    const whole = descend(node, ' ');
+    for (const script of whole ? ENDINGS : []) {
+      const { from, to } = descend(node, script) ?? {};
+      add(from, to, cost * 3 + (script === ending ? 0 : 1));
     }
-    if (!best) return 0;
-    score += best;
-  }
-  return score;
+    add(whole ? whole.to : node.from, node.to, cost * 3 + 2);
+  });
+  return spans.sort((a, b) => a.rank - b.rank);
 };
 
 /** Finds items by the starts of their words, in any order and spelling. */
 export function* buildWordSearch(items, describe) {
   const index = yield* indexWords(items, describe);
-  const roots = [
-    ...index.spansOf(NAME),
-    ...index.spansOf(DETAIL).map(span => ({ ...span, cost: DETAIL_COST }))
-  ];
-  const spareTables = [];
+  const tree = createKeyTree(index.keys);
+  const intersect = createIntersection(index);
+  const rootsWith = detailCost =>
+    [
+      { node: descend(tree, NAME), cost: 0 },
+      { node: descend(tree, DETAIL), cost: detailCost }
+    ].filter(root => root.node);
+  const letterRoots = rootsWith(DETAIL_COST);
+  // Department 12 comes before the extensions that only start with 12.
+  const digitRoots = rootsWith(0);
 
-  const spansFor = word =>
-    rankSpans(
-      index,
-      findVariants(index, roots, spellingOf(word)),
-      endingOf(word)
-    );
-
-  const rankTable = (spans, word) => {
-    const ranks = (spareTables[word] ??= new Uint8ClampedArray(
-      index.keys.length
-    )).fill(0);
-    for (let at = spans.length - 1; at >= 0; at--) {
-      ranks.fill(spans[at].rank, spans[at].from, spans[at].to);
-    }
-    return ranks;
+  const spansFor = word => {
+    const roots = word[0] <= '9' ? digitRoots : letterRoots;
+    return rankSpans(findVariants(roots, spellingOf(word)), endingOf(word));
   };
+  // A first letter has the longest list of all, and there are few letters.
+  const byInitial = remember(letter => pickItems(index, spansFor(letter)));
+  // A keystroke changes only one of the words.
+  let last = { words: [], wanted: [] };
 
   const findAll = words => {
-    if (words.length === 1) return index.pick(spansFor(words[0]), items);
-    // The longest word chooses first, since a shorter one fits more places.
-    const wanted = words
-      .slice(0, MAX_WORDS)
-      .sort((a, b) => b.length - a.length)
-      .map(spansFor);
-    const rankTables = wanted.map(rankTable);
-    const taken = [];
-    const byScore = [];
-    for (const row of index.pick(minBy(wanted, index.countRows))) {
-      const score = scoreRow(index, row, rankTables, taken);
-      if (score) (byScore[score] ??= []).push(items[row]);
-    }
-    return [].concat(...Object.values(byScore));
+    const wanted = words.map((word, at) =>
+      word === last.words[at] ? last.wanted[at] : spansFor(word)
+    );
+    last = { words, wanted };
+    if (wanted.length === 1) return pickItems(index, wanted[0]);
+    return wanted.every(spans => spans.length > 0) ? intersect(wanted) : [];
   };
 
   return {
-    byExtension: digits => index.pick(index.spansOf(NAME + digits), items),
+    byExtension: digits => pickItems(index, spansOf(tree, NAME + digits)),
 
     byWords: query => {
-      const words = wordsOf(query);
+      const words = wordsOf(query).slice(0, MAX_WORDS);
       if (words.length === 0) return items;
+      if (query.length === 1) return byInitial(words[0].toLowerCase());
       let found = findAll(words);
       // Abdul Aziz and Abdul-Aziz may be stored as one word.
-      const gaps = Math.min(words.length, MAX_WORDS) - 1;
-      for (let at = 0; at < gaps && found.length === 0; at++) {
+      for (let at = 1; at < words.length && found.length === 0; at++) {
         const joined = [...words];
-        joined.splice(at, 2, words[at] + words[at + 1]);
+        joined.splice(at - 1, 2, words[at - 1] + words[at]);
         found = findAll(joined);
       }
       return found;
