@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Shelf } from './keypad/Shelf';
 import { Suggestions } from './keypad/Suggestions';
 import { useTypedNumber } from './keypad/useTypedNumber';
+import { VoicemailButton } from './voicemail/VoicemailButton';
 import { IconButton } from '../components/Controls';
 import { BareInput } from '../components/Fields';
 import { HandsetKey, PhoneKeys } from '../components/Keys';
@@ -40,7 +41,7 @@ export const KeypadScreen = ({ navigation, route }) => {
   const isDialling = canCall && number !== '';
 
   useEffect(() => {
-    if (isDialling) prepare?.();
+    if (isDialling) prepare();
   }, [number, isDialling, prepare]);
 
   const call = async target => {
@@ -91,7 +92,9 @@ export const KeypadScreen = ({ navigation, route }) => {
       </View>
       <PhoneKeys onKey={append} onPlus={() => append('+')} />
       <View style={styles.callRow}>
-        <View style={styles.beside} />
+        <View style={styles.beside}>
+          <VoicemailButton />
+        </View>
         <HandsetKey
           label={t('calls.call')}
           disabled={!canCall}
