@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Touchable } from './Controls';
 import { Body, Caption, Glyph } from './Typography';
-import { space, themedStyles } from '../theme';
+import { space, themedStyles, useTheme } from '../theme';
 
 const DIAL_KEYS = [...'123456789*0#'];
 const LETTERS = {
@@ -99,25 +99,36 @@ export const HandsetKey = ({
   );
 };
 
-/** A captioned control of the call screen. Give a toggle its `isOn`. */
-export const ControlKey = ({ icon, label, isOn, color, ...props }) => {
+/**
+ * A captioned control of the call screen. Give a toggle its `isOn`, or `isLit`
+ * if its label already tells the state. `children` replace the icon.
+ */
+export const ControlKey = ({
+  icon,
+  label,
+  isOn,
+  isLit = isOn,
+  tone = 'accent',
+  style,
+  children,
+  ...props
+}) => {
   const styles = useStyles();
+  const tint = { backgroundColor: useTheme().colors[`${tone}Tint`] };
   return (
     <Touchable
       aria-label={label}
       aria-pressed={isOn}
       accessibilityState={{ selected: isOn }}
-      style={[styles.captioned, styles.control]}
+      style={[styles.captioned, styles.control, style]}
       {...props}
     >
-      <View style={[styles.controlFace, isOn && styles.controlOn]}>
-        <Glyph
-          name={icon}
-          size={24}
-          color={color ?? (isOn ? 'accent' : 'ink')}
-        />
+      <View style={[styles.controlFace, isLit && tint]}>
+        {children ?? (
+          <Glyph name={icon} size={24} color={isLit ? tone : 'ink'} />
+        )}
       </View>
-      <Caption centered color={isOn ? 'accent' : 'inkMuted'}>
+      <Caption centered color={isLit ? tone : 'inkMuted'}>
         {label}
       </Caption>
     </Touchable>
@@ -151,6 +162,5 @@ const useStyles = themedStyles(colors => ({
   handsetEnds: { backgroundColor: colors.hangUp },
   hungUp: { transform: [{ rotate: '135deg' }] },
   control: { width: '33.3%' },
-  controlFace: circle(56),
-  controlOn: { backgroundColor: colors.accentTint }
+  controlFace: circle(56)
 }));

@@ -1,49 +1,117 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CallControls } from './calls/CallControls';
+import { CallStatus, RecordingBanner } from './calls/CallNotices';
 import { CallParty } from './calls/CallParty';
 import { CallTimer } from './calls/CallTimer';
-import { ControlKey, HandsetKey } from '../components/Keys';
+import { SecondCall } from './calls/SecondCall';
+import { ToneKeypad } from './calls/ToneKeypad';
+import { TransferSheet } from './calls/TransferSheet';
+import { ActionButton, IconButton } from '../components/Controls';
+import { HandsetKey } from '../components/Keys';
 import { Column, Page } from '../components/Panes';
-import { Body } from '../components/Typography';
+import { useBackKey } from '../components/useBackKey';
 import { useCalls } from '../store/calls';
-import { space } from '../theme';
+import { useLock } from '../store/lock';
+import { size, space } from '../theme';
 
-export const InCallScreen = ({ call }) => {
+/** The portrait gives way first, so that the controls stay in view. */
+const usePortraitSize = hasSecondCall => {
+  const room = useWindowDimensions().height - (hasSecondCall ? 130 : 0);
+  if (room >= 720) return 100;
+  return room >= 640 ? 64 : 0;
+};
+
+export const InCallScreen = ({ call, other }) => {
   const { t } = useTranslation();
-  const mute = useCalls(state => state.mute);
   const hangup = useCalls(state => state.hangup);
+  const leave = useCalls(state => state.leaveScreen);
+  const isLocked = useLock(state => state.isLocked);
+  const portraitSize = usePortraitSize(Boolean(other));
+  const [chosenPanel, setPanel] = useState(null);
+  const panel = isLocked ? null : chosenPanel;
+  const showsKeypad = panel === 'keypad' && call.state === 'active';
+
+  const closePanel = () => setPanel(null);
+  // The PIN lock lies under this screen.
+  const behindPin = action => (isLocked ? leave : action);
+  useBackKey(panel ? closePanel : leave);
+
   return (
-    <Page>
+    <Page avoidsKeyboard={false}>
       <View style={styles.top}>
+        <IconButton
+          icon="chevron-down"
+          label={t('calls.leave')}
+          onPress={leave}
+        />
         {call.answeredAt !== null && <CallTimer call={call} />}
       </View>
       <Column style={styles.column}>
-        <CallParty call={call}>
-          <Body role="status" color="inkMuted">
-            {t(`calls.states.${call.state}`)}
-          </Body>
-        </CallParty>
-        <View style={styles.controls}>
-          <ControlKey
-            icon="mic-off"
-            label={t('calls.mute')}
-            isOn={call.muted}
-            onPress={() => mute(call.id, !call.muted)}
-          />
+        {other && (
+          <SecondCall call={call} other={other} behindPin={behindPin} />
+        )}
+        <RecordingBanner call={call} />
+        <View style={styles.middle}>
+          <CallParty call={call} portraitSize={showsKeypad ? 0 : portraitSize}>
+            <CallStatus call={call} />
+          </CallParty>
+          {showsKeypad ? (
+            <ToneKeypad call={call} />
+          ) : (
+            <CallControls
+              call={call}
+              behindPin={behindPin}
+              onKeypad={() => setPanel('keypad')}
+              onTransfer={() => setPanel('transfer')}
+            />
+          )}
         </View>
+      </Column>
+      <View style={styles.bottom}>
+        <View style={styles.side} />
         <HandsetKey
           ends
           label={t('calls.end')}
           onPress={() => hangup(call.id)}
         />
-      </Column>
+        <View style={styles.side}>
+          {showsKeypad && (
+            <ActionButton
+              kind="plain"
+              label={t('common.hide')}
+              onPress={closePanel}
+            />
+          )}
+        </View>
+      </View>
+      {panel === 'transfer' && (
+        <TransferSheet call={call} other={other} onClose={closePanel} />
+      )}
     </Page>
   );
 };
 
 const styles = StyleSheet.create({
-  top: { minHeight: 50, padding: space.near, alignItems: 'flex-end' },
-  column: { flexGrow: 1, justifyContent: 'space-around' },
-  controls: { flexDirection: 'row', justifyContent: 'center' }
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.near,
+    paddingVertical: space.tight
+  },
+  column: { flexGrow: 1, paddingVertical: 0, gap: space.near },
+  middle: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.near },
+  bottom: {
+    width: '100%',
+    maxWidth: size.form,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.near,
+    paddingBottom: space.gutter
+  },
+  side: { flex: 1 }
 });

@@ -3,22 +3,38 @@ import { StyleSheet, View } from 'react-native';
 
 import { CallParty } from './calls/CallParty';
 import { MicrophoneBanner } from './calls/MicrophoneBanner';
+import { OtherCall } from './calls/OtherCall';
+import { IconButton } from '../components/Controls';
 import { HandsetKey } from '../components/Keys';
 import { Column, Page } from '../components/Panes';
-import { Body } from '../components/Typography';
+import { Body, Caption } from '../components/Typography';
 import { useCalls } from '../store/calls';
 
-export const IncomingCallScreen = ({ call }) => {
+/** `current` is the call that the user is in already, if any. */
+export const IncomingCallScreen = ({ call, current }) => {
   const { t } = useTranslation();
   const answer = useCalls(state => state.answer);
   const hangup = useCalls(state => state.hangup);
   return (
     <Page>
       <Column style={styles.column}>
+        {current && (
+          <OtherCall call={current}>
+            <IconButton
+              icon="phone-off"
+              color="negative"
+              label={t('calls.end')}
+              onPress={() => hangup(current.id)}
+            />
+          </OtherCall>
+        )}
         <CallParty call={call}>
           <Body role="alert" color="inkMuted">
             {t('calls.states.incoming')}
           </Body>
+          {current?.state === 'active' && (
+            <Caption centered>{t('calls.waitingHint')}</Caption>
+          )}
         </CallParty>
         <MicrophoneBanner />
         <View style={styles.keys}>

@@ -94,7 +94,7 @@ export const createCalls = ({
         showScreen: () => set({ isScreenShown: true }),
         leaveScreen: () => set({ isScreenShown: false }),
 
-        prepare: () => engine.prepareCall?.(),
+        prepare: engine.prepareCall,
         /** Gives the call's id, or nothing if the user was told why not. */
         dial: telling(onFailure, placeCall),
         answer: telling(onFailure, async id => {
@@ -102,6 +102,10 @@ export const createCalls = ({
         }),
         mute: engine.mute,
         hold: telling(onFailure, engine.hold),
+        swapTo: id =>
+          find(id).state === 'held'
+            ? get().hold(id, false)
+            : set({ frontId: id }),
         sendDtmf: telling(onFailure, engine.sendDtmf),
         hangup: engine.hangup,
 
@@ -159,3 +163,5 @@ export const createCalls = ({
   );
 
 export const useCalls = sessionHook('calls');
+
+export const useIsInCall = () => useCalls(state => state.calls.length > 0);

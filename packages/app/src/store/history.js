@@ -6,15 +6,27 @@ import { sessionHook } from '../context';
 /** CallRecords, newest first. */
 export const createHistory = ({ list, onFailure }) =>
   createStore(
-    subscribeWithSelector(set => {
-      const show = records => set({ records, status: 'ready' });
+    subscribeWithSelector((set, get) => {
+      let lastChange = null;
+      const change = (stored, onError = onFailure) => {
+        const show = records => set({ records, status: 'ready' });
+        lastChange = stored.then(show, onError);
+        return lastChange;
+      };
+
       return {
         records: [],
         status: 'loading',
-        load: () => list.load().then(show, () => set({ status: 'failed' })),
-        save: record => list.put(record).then(show, onFailure),
-        remove: id => list.remove(id).then(show, onFailure),
-        clear: () => list.clear().then(show, onFailure)
+        load: () => change(list.load(), () => set({ status: 'failed' })),
+        save: record => change(list.put(record)),
+        remove: id => change(list.remove(id)),
+        clear: () => change(list.clear()),
+        linkRecording: async (id, recordingId) => {
+          // The call may have ended only a moment ago.
+          await lastChange;
+          const record = get().records.find(row => row.id === id);
+          if (record) await get().save({ ...record, recordingId });
+        }
       };
     })
   );

@@ -9,7 +9,8 @@ import { createHistory } from '../store/history';
 
 const reasonKeys = code => [`calls.ended.${code}`, ...refusalKeys({ code })];
 
-export const wireCalls = (session, { adapters, i18n, notices }) => {
+export const wireCalls = (session, runtime) => {
+  const { adapters, destination, i18n, notices } = runtime;
   const { callEngine, foreground, microphone, newId, tones } = adapters;
   const { show, showFailure } = notices.getState();
   const events = createEmitter();
@@ -43,11 +44,12 @@ export const wireCalls = (session, { adapters, i18n, notices }) => {
       show('calls.transfer.failed', { reason: i18n.t(reasonKeys(code)) })
   });
 
-  const { follow, recheckMicrophone } = calls.getState();
+  const { follow, leaveScreen, recheckMicrophone } = calls.getState();
   session.onClose(
     callEngine.on('incoming', follow),
     callEngine.on('callState', follow),
     calls.subscribe(state => toneFor(state.calls), tones.play),
+    destination.subscribe(({ route }) => route && leaveScreen()),
     foreground.subscribe(isActive => isActive && recheckMicrophone()),
     () => tones.play(null)
   );

@@ -5,11 +5,13 @@ import { Portrait } from '../../components/Portraits';
 import { Body, Title } from '../../components/Typography';
 import { space } from '../../theme';
 
-export const CallParty = ({ call, children }) => {
+export const CallParty = ({ call, portraitSize = 100, children }) => {
   const { name, title } = useCaller(call);
   return (
     <View style={styles.party}>
-      <Portrait name={name} size={100} style={styles.portrait} />
+      {portraitSize > 0 && (
+        <Portrait name={name} size={portraitSize} style={styles.portrait} />
+      )}
       <Title centered weight="medium">
         {title}
       </Title>

@@ -5,21 +5,25 @@ import { Body, Glyph } from '../../components/Typography';
 import { formatDuration } from '../../rules/times';
 import { space, themedStyles } from '../../theme';
 
-export const CallTimer = ({ call }) => {
+export const ElapsedTime = ({ since }) => {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
+  return (
+    <Body role="timer" color="onFill" style={useStyles().time}>
+      {formatDuration(Math.max(0, Math.round((now - since) / 1000)))}
+    </Body>
+  );
+};
 
-  const seconds = Math.max(0, Math.round((now - call.answeredAt) / 1000));
+export const CallTimer = ({ call }) => {
   const icon = call.direction === 'in' ? 'phone-incoming' : 'phone-outgoing';
   return (
     <View style={useStyles().pill}>
       <Glyph name={icon} size={16} color="onFill" />
-      <Body role="timer" color="onFill">
-        {formatDuration(seconds)}
-      </Body>
+      <ElapsedTime since={call.answeredAt} />
     </View>
   );
 };
@@ -33,5 +37,6 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: 12,
     borderRadius: 15,
     backgroundColor: colors.positive
-  }
+  },
+  time: { fontVariant: ['tabular-nums'] }
 }));

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CallFacts } from './CallFacts';
+import { CallRecording } from './CallRecording';
 import { ActionButton } from '../../components/Controls';
 import { EmptyState } from '../../components/Notices';
 import { Column } from '../../components/Panes';
@@ -11,6 +13,23 @@ import { useCalls } from '../../store/calls';
 import { useHistory } from '../../store/history';
 import { space } from '../../theme';
 import { CallParty } from '../calls/CallParty';
+import { useCaller } from '../calls/useCaller';
+
+const SaveContactButton = ({ record }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name, employee, contact } = useCaller(record);
+  if (employee || contact || !record.remoteNumber) return null;
+  const draft = { name: name ?? undefined, number: record.remoteNumber };
+  return (
+    <ActionButton
+      kind="outlined"
+      icon="user-plus"
+      label={t('history.saveContact')}
+      onPress={() => navigation.navigate('ContactEditor', draft)}
+    />
+  );
+};
 
 export const CallDetails = ({ id, onDeleted }) => {
   const { t, i18n } = useTranslation();
@@ -28,6 +47,7 @@ export const CallDetails = ({ id, onDeleted }) => {
         </Caption>
         <CallFacts record={record} />
       </CallParty>
+      {record.recordingId && <CallRecording id={record.recordingId} />}
       <View style={{ gap: space.near }}>
         {record.remoteNumber !== '' && (
           <ActionButton
@@ -36,6 +56,7 @@ export const CallDetails = ({ id, onDeleted }) => {
             onPress={() => dial(record.remoteNumber)}
           />
         )}
+        <SaveContactButton record={record} />
         <ActionButton
           kind="outlined"
           icon="trash-2"

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StatusChip } from '../../components/Notices';
-import { Caption } from '../../components/Typography';
+import { Caption, Glyph } from '../../components/Typography';
 import { wasAnsweredElsewhere } from '../../rules/callOutcome';
 import { formatClock, formatDuration } from '../../rules/times';
 
@@ -24,6 +24,7 @@ export const CallFacts = ({ record }) => {
     <View style={styles.facts}>
       <StatusChip label={status} tone={TONES[record.status]} />
       <Caption>{times.join(' · ')}</Caption>
+      {record.recordingId && <Glyph name="disc" size={14} color="accent" />}
     </View>
   );
 };

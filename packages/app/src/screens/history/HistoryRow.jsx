@@ -15,13 +15,15 @@ const CallRow = ({ record, selectedId, onOpen, onDelete }) => {
   const dial = useCalls(state => state.dial);
   const { name, title } = useCaller(record);
   const direction = t(`history.directions.${record.direction}`);
+  const facts = callFacts(record, t);
+  if (record.recordingId) facts.push(t('history.recorded'));
   const open = () => onOpen(record.id);
   const redial = record.remoteNumber ? () => dial(record.remoteNumber) : open;
   return (
     <SwipeToDelete id={record.id} onDelete={() => onDelete(record.id)}>
       {unlessSwiped => (
         <ListRow
-          aria-label={[title, direction, ...callFacts(record, t)].join(', ')}
+          aria-label={[title, direction, ...facts].join(', ')}
           leading={<Portrait name={name} />}
           title={title}
           selected={record.id === selectedId}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { OtherCall } from './OtherCall';
+import { ActionButton, IconButton } from '../../components/Controls';
+import { consultationOf, isSteady } from '../../rules/callScreen';
+import { useCalls } from '../../store/calls';
+import { space } from '../../theme';
+
+const ConsultationButtons = ({ caller, target, behindPin }) => {
+  const { t } = useTranslation();
+  const hangup = useCalls(state => state.hangup);
+  const joinCalls = useCalls(state => state.joinCalls);
+  return (
+    <View style={styles.buttons}>
+      <ActionButton
+        kind="outlined"
+        label={t('common.cancel')}
+        disabled={!isSteady(caller)}
+        onPress={() => hangup(target.id)}
+        style={styles.button}
+      />
+      <ActionButton
+        label={t('calls.transfer.complete')}
+        busy={caller.state === 'transferring'}
+        disabled={!isSteady(target)}
+        onPress={behindPin(() => joinCalls(caller.id, target.id))}
+        style={styles.button}
+      />
+    </View>
+  );
+};
+
+/** The call behind this one, and how to finish a transfer between the two. */
+export const SecondCall = ({ call, other, behindPin }) => {
+  const { t } = useTranslation();
+  const swapTo = useCalls(state => state.swapTo);
+  const consultation = consultationOf([call, other]);
+  return (
+    <>
+      <OtherCall call={other}>
+        <IconButton
+          icon="repeat"
+          color="accent"
+          label={t('calls.swap')}
+          disabled={!isSteady(call)}
+          onPress={() => swapTo(other.id)}
+        />
+      </OtherCall>
+      {consultation && (
+        <ConsultationButtons {...consultation} behindPin={behindPin} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.near },
+  button: { flexGrow: 1, paddingHorizontal: space.near }
+});

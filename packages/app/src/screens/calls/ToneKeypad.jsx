@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { PhoneKeys } from '../../components/Keys';
+import { Body } from '../../components/Typography';
+import { useCalls } from '../../store/calls';
+import { space, themedStyles } from '../../theme';
+
+const SHOWN_TONES = 16;
+
+/** Sends keys down the call, for menus and conference codes. */
+export const ToneKeypad = ({ call }) => {
+  const styles = useStyles();
+  const sendDtmf = useCalls(state => state.sendDtmf);
+  const [sent, setSent] = useState('');
+  const send = tone => {
+    sendDtmf(call.id, tone);
+    setSent(tones => (tones + tone).slice(-SHOWN_TONES));
+  };
+  return (
+    <View style={styles.keypad}>
+      <View style={styles.line}>
+        <Body centered numberOfLines={1} style={styles.sent}>
+          {sent}
+        </Body>
+      </View>
+      <PhoneKeys onKey={send} />
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  keypad: { flexGrow: 1, maxHeight: 350, paddingHorizontal: space.gutter },
+  line: { minHeight: 36, borderBottomWidth: 1, borderColor: colors.divider },
+  sent: { fontSize: 24 }
+}));

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { DeleteRecordingButton } from './DeleteRecordingButton';
+import { RecordingPlayback } from './RecordingPlayback';
+import { EmptyState } from '../../components/Notices';
+import { Column } from '../../components/Panes';
+import { Caption } from '../../components/Typography';
+import { formatClock, formatDay } from '../../rules/times';
+import { CallParty } from '../calls/CallParty';
+
+export const RecordingDetails = ({ recording }) => {
+  const { t, i18n } = useTranslation();
+  if (!recording) {
+    return <EmptyState icon="play-circle" title={t('recordings.choose')} />;
+  }
+  const { createdAt } = recording;
+  return (
+    <Column>
+      <CallParty call={recording}>
+        <Caption centered>
+          {[formatDay(createdAt, i18n), formatClock(createdAt)].join(' · ')}
+        </Caption>
+      </CallParty>
+      <RecordingPlayback recording={recording} />
+      <DeleteRecordingButton kind="outlined" recording={recording} />
+    </Column>
+  );
+};

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DeleteRecordingButton } from './DeleteRecordingButton';
+import { PlaybackPosition, PlayButton } from './RecordingPlayback';
+import { IconButton } from '../../components/Controls';
+import { Portrait } from '../../components/Portraits';
+import { ListRow, SectionHeading } from '../../components/Rows';
+import { formatClock, formatDay, formatDuration } from '../../rules/times';
+import { space, themedStyles, useIsWide } from '../../theme';
+import { useCaller } from '../calls/useCaller';
+
+/** On a phone the chosen row unfolds; a tablet has a pane for that. */
+const FoldingRow = ({ recording, selectedId, onSelect }) => {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { name, title } = useCaller(recording);
+  const isSelected = recording.id === selectedId;
+  const select = () => onSelect(recording.id);
+  const facts = [
+    formatClock(recording.createdAt),
+    formatDuration(recording.durationSec)
+  ];
+  return (
+    <>
+      <ListRow
+        aria-label={[title, ...facts].join(', ')}
+        leading={<Portrait name={name} />}
+        title={title}
+        subtitle={facts.join(' · ')}
+        selected={isSelected}
+        onPress={select}
+        actions={<PlayButton recording={recording} onPlay={select} />}
+      />
+      {isSelected && !isWide && (
+        <View style={styles.fold}>
+          <PlaybackPosition recording={recording} style={styles.position} />
+          <DeleteRecordingButton
+            as={IconButton}
+            color="inkMuted"
+            recording={recording}
+          />
+        </View>
+      )}
+    </>
+  );
+};
+
+export const RecordingRow = ({ item, ...props }) => {
+  const { i18n } = useTranslation();
+  if (!item.day) return <FoldingRow recording={item} {...props} />;
+  return <SectionHeading>{formatDay(item.day, i18n)}</SectionHeading>;
+};
+
+const useStyles = themedStyles(colors => ({
+  fold: {
+    flexDirection: 'row',
+    gap: space.tight,
+    paddingLeft: space.gutter,
+    paddingRight: space.near,
+    paddingBottom: space.tight,
+    backgroundColor: colors.accentTint
+  },
+  position: { flex: 1 }
+}));
