@@ -1,3 +1,4 @@
+import { addRecordedCalls } from './recordedCalls';
 import { onScreen, onTab } from './scenes';
 import { Navigation } from '../src/Navigation';
 
@@ -33,3 +34,10 @@ const addCalls = async ({ session }) => {
 export const Empty = onTab('History');
 export const Calls = onTab('History', addCalls);
 export const Details = onScreen('CallDetails', addCalls);
+export const RecordedCalls = onTab('History', async world => {
+  await addRecordedCalls(world);
+});
+export const RecordedDetails = onScreen('CallDetails', async world => {
+  const [{ callId }] = await addRecordedCalls(world);
+  return { id: callId };
+});

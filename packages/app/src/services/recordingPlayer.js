@@ -7,14 +7,17 @@ export const openPlayer = (uri, onStatus) => {
     // Otherwise pausing closes the audio session under a call that has begun.
     { updateInterval: 200, keepAudioSessionActive: true }
   );
-  const subscription = player.addListener('playbackStatusUpdate', status =>
+  let isPlaying = false;
+  const subscription = player.addListener('playbackStatusUpdate', status => {
+    // A seek is not a pause.
+    if (!status.isBuffering) isPlaying = player.playing;
     onStatus({
       positionSec: status.currentTime,
-      isPlaying: player.playing || status.isBuffering,
+      isPlaying,
       hasEnded: status.didJustFinish,
       hasFailed: Boolean(status.error)
-    })
-  );
+    });
+  });
   return {
     play: () => player.play(),
     pause: () => player.pause(),

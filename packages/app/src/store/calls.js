@@ -78,7 +78,8 @@ export const createCalls = ({
         onEnded(call);
         const isGivenUp = call.endReason === 'local' || !call.answeredAt;
         if (isGivenUp && find(call.consultsFor)) {
-          get().hold(call.consultsFor, false);
+          // A moment later, since a transfer may be what ended this call.
+          Promise.resolve().then(() => get().hold(call.consultsFor, false));
         }
       };
 

@@ -40,8 +40,10 @@ export const wireCalls = (session, runtime) => {
     getDialPlan: () => session.account.getState().dialPlan,
     onEnded,
     onFailure: showFailure,
-    onTransferFailure: ({ code }) =>
-      show('calls.transfer.failed', { reason: i18n.t(reasonKeys(code)) })
+    onTransferFailure: ({ code }) => {
+      if (code === 'local') return;
+      show('calls.transfer.failed', { reason: i18n.t(reasonKeys(code)) });
+    }
   });
 
   const { follow, leaveScreen, recheckMicrophone } = calls.getState();

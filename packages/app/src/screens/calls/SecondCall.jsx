@@ -23,7 +23,6 @@ const ConsultationButtons = ({ caller, target, behindPin }) => {
       <ActionButton
         label={t('calls.transfer.complete')}
         busy={caller.state === 'transferring'}
-        disabled={!isSteady(target)}
         onPress={behindPin(() => joinCalls(caller.id, target.id))}
         style={styles.button}
       />

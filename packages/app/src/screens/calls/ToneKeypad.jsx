@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { PhoneKeys } from '../../components/Keys';
+import { useIsConcealed } from '../../components/Panes';
 import { Body } from '../../components/Typography';
 import { useCalls } from '../../store/calls';
 import { space, themedStyles } from '../../theme';
+import { onLooseKeys } from '../keypad/looseKeys';
 
 const SHOWN_TONES = 16;
 
@@ -13,10 +15,19 @@ export const ToneKeypad = ({ call }) => {
   const styles = useStyles();
   const sendDtmf = useCalls(state => state.sendDtmf);
   const [sent, setSent] = useState('');
-  const send = tone => {
-    sendDtmf(call.id, tone);
-    setSent(tones => (tones + tone).slice(-SHOWN_TONES));
-  };
+  const isConcealed = useIsConcealed();
+  const send = useCallback(
+    text => {
+      const tones = text.replace(/[^\d*#]/g, '');
+      sendDtmf(call.id, tones);
+      setSent(earlier => (earlier + tones).slice(-SHOWN_TONES));
+    },
+    [call.id, sendDtmf]
+  );
+  useEffect(() => {
+    if (!isConcealed) return onLooseKeys({ onText: send });
+  }, [isConcealed, send]);
+
   return (
     <View style={styles.keypad}>
       <View style={styles.line}>
