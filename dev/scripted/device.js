@@ -40,6 +40,7 @@ const newId = () =>
 
 /** A device in memory, for tests and stories. */
 export const createScriptedDevice = () => ({
+  appVersion: '1.0.0',
   claimInstance: async () => {},
   defaultServerAddress: 'phone.ministry.example',
   deviceName: 'Scripted device',

@@ -1,6 +1,7 @@
 import { createRuntime } from '@jarang/app/src/runtime';
 
 import { LOGIN, scriptAccount } from './account.js';
+import { scriptArrivals } from './arrivals.js';
 import { createScriptedExchange } from './callEngine.js';
 import { scriptContacts } from './contacts.js';
 import { createScriptedDevice } from './device.js';
@@ -15,6 +16,7 @@ import { scriptTelephony } from './telephony.js';
 // Each adds its subject's adapters and server answers to the world.
 const SCRIPTS = [
   scriptAccount,
+  scriptArrivals,
   scriptDirectory,
   scriptContacts,
   scriptRecordings,
@@ -59,6 +61,7 @@ export const createScriptedWorld = adapters => {
       if (signIn) {
         const address = world.adapters.defaultServerAddress;
         await runtime.signIn({ address, ...LOGIN });
+        runtime.access.getState().endFirstRun();
       }
       const { session } = runtime.access.getState();
       if (signIn) await lineSettled(session.account);

@@ -1,5 +1,6 @@
+import { createPushChannel } from '@jarang/push';
 import { createSipEngine } from '@jarang/sip';
 
 import { launch } from './launch';
 
-launch({ callEngine: createSipEngine() });
+launch({ callEngine: createSipEngine(), pushChannel: createPushChannel() });

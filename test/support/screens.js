@@ -24,6 +24,7 @@ export const submitSignIn = async (page, { username, password }) => {
 
 export const signIn = async (page, user) => {
   await submitSignIn(page, user);
+  await button(page, 'Skip').click();
   await expect(status(page, 'Registered')).toBeVisible();
 };
 
@@ -43,3 +44,34 @@ export const connectCall = async (caller, callee, number) => {
 /** Rows are named "Aziz Rahimov, Incoming, Missed, 14:05". */
 export const historyRows = page =>
   page.getByRole('button', { name: /, (Incoming|Outgoing), / });
+
+export const heading = (page, name) => page.getByRole('heading', { name });
+
+export const toggle = (page, name) =>
+  page.getByRole('switch', { name }).click();
+
+/** Waits until the pad has judged the PIN and cleared it, or has gone. */
+export const enterPin = async (page, pin) => {
+  await field(page, 'PIN').fill(pin);
+  await expect(page.locator(`input[value="${pin}"]`)).toHaveCount(0);
+};
+
+export const choosePin = async (page, pin) => {
+  await expect(heading(page, 'Choose a PIN')).toBeVisible();
+  for (const digit of pin) await button(page, digit).click();
+  await button(page, 'Continue').click();
+  await expect(heading(page, 'Confirm the PIN')).toBeVisible();
+  await enterPin(page, pin);
+};
+
+export const signOut = async page => {
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+};
+
+/** Leaves one row in History. */
+export const dialNobody = async page => {
+  await dial(page, '7777');
+  await expect(alert(page, 'no such number')).toBeVisible();
+};

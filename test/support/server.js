@@ -3,6 +3,7 @@ import os from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 import { addAccount } from '@jarang/server/src/accounts/queries.js';
+import { createSenders } from '@jarang/server/src/codes/senders.js';
 import { loadConfig } from '@jarang/server/src/config.js';
 import { startServer } from '@jarang/server/src/server.js';
 
@@ -84,8 +85,10 @@ export const httpClient =
 /** The real server in this process, on a database of its own. */
 export const startTestServer = async (overrides, handedIn) => {
   const { settings, dropDatabase } = await createTestSettings(overrides);
-  const start = () =>
-    startServer({ config: loadConfig(settings), ...handedIn });
+  const start = () => {
+    const config = loadConfig(settings);
+    return startServer({ config, ...createSenders(config), ...handedIn });
+  };
   let running = await start();
   const { port } = running;
   const url = `${settings.TLS_CERT_FILE ? 'https' : 'http'}://127.0.0.1:${port}`;

@@ -1,5 +1,6 @@
 import { openAccountStorage } from './services/accountStorage';
 import { openCredentials } from './services/credentials';
+import { logOut } from './services/login';
 import { createAccount } from './store/account';
 import { FEATURES } from './wiring';
 
@@ -13,7 +14,7 @@ const waitBriefly = promises =>
   });
 
 /** Everything that lives while one account is signed in. */
-export const openSession = (runtime, savedAccount) => {
+export const openSession = (runtime, savedAccount, onShutOut) => {
   const { adapters } = runtime;
   const storage = openAccountStorage(adapters.storage);
   const account = createAccount(savedAccount);
@@ -21,13 +22,14 @@ export const openSession = (runtime, savedAccount) => {
     adapters,
     storage,
     account: savedAccount,
-    onRenewed: renewed => account.setState(renewed)
+    onRenewed: renewed => account.setState(renewed),
+    onShutOut: refusal => onShutOut(refusal, session)
   });
   const server = {
     baseUrl: savedAccount.serverUrl,
-    getToken: credentials.getToken
+    getToken: credentials.getToken,
+    onDenied: credentials.renew
   };
-  const renewingServer = { ...server, onDenied: credentials.renew };
   const closers = [];
   let isOpen = true;
 
@@ -35,8 +37,8 @@ export const openSession = (runtime, savedAccount) => {
     account,
     credentials,
     storage,
-    api: adapters.createApi(renewingServer),
-    realtime: adapters.createRealtime(renewingServer),
+    api: adapters.createApi(server),
+    realtime: adapters.createRealtime(server),
     isOpen: () => isOpen,
     onClose: (...steps) => closers.push(...steps),
 
@@ -45,7 +47,7 @@ export const openSession = (runtime, savedAccount) => {
       await Promise.all([storage.close(), credentials.close()]);
       await waitBriefly([
         ...closers.splice(0).map(async step => step()),
-        endToken && adapters.createApi(server).post('/auth/logout')
+        endToken && logOut(adapters, savedAccount, credentials.getToken())
       ]);
     }
   };

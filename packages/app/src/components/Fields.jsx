@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 import SelectDropdown from 'react-native-select-dropdown';
 
 import { IconButton } from './Controls';
+import { useIsConcealed } from './Panes';
 import { Body, Caption, Glyph } from './Typography';
 import { fonts, size, space, themedStyles, useTheme } from '../theme';
 
@@ -137,6 +138,8 @@ export const Dropdown = ({ label, options, value, onChange, style }) => {
   return (
     <Labelled label={label} style={style}>
       <SelectDropdown
+        // Its menu is a Modal, which would stay over a call or the lock.
+        key={useIsConcealed()}
         disableAutoScroll
         statusBarTranslucent
         data={options}

@@ -21,6 +21,7 @@ const SCREENS = {
   ContactEditor: screens.ContactEditorScreen,
   Employee: screens.EmployeeScreen,
   NewMessage: screens.NewMessageScreen,
+  PinChange: screens.PinChangeScreen,
   Preferences: screens.PreferencesScreen,
   Recordings: screens.RecordingsScreen,
   TemplateEditor: screens.TemplateEditorScreen,

@@ -26,3 +26,9 @@ export const serverUrlFor = text => {
     !/https:/i.test(text);
   return `${isPlain ? 'http' : 'https'}://${formatServerAddress(server)}`;
 };
+
+/** The shortest address that leads to an account's server again. */
+export const addressFor = account => {
+  const short = formatServerAddress(account);
+  return serverUrlFor(short) === account.serverUrl ? short : account.serverUrl;
+};

@@ -1,7 +1,10 @@
 import {
   MAX_PASSWORD_LENGTH,
   MAX_USERNAME_LENGTH,
-  loginSchema
+  loginSchema,
+  newPasswordSchema,
+  CODE_LENGTH,
+  MIN_PASSWORD_LENGTH
 } from '@jarang/shared/accounts.js';
 import { object, string } from 'yup';
 
@@ -20,4 +23,15 @@ export const signInSchema = object({
   password: loginSchema.fields.password
     .required('account.passwordRequired')
     .max(MAX_PASSWORD_LENGTH, 'account.passwordTooLong')
+});
+
+export const codeSignInSchema = signInSchema.shape({
+  code: newPasswordSchema.fields.code
+    .required('account.codeInvalid')
+    .max(CODE_LENGTH, 'account.codeInvalid')
+    .min(CODE_LENGTH, 'account.codeInvalid'),
+  password: signInSchema.fields.password.min(
+    MIN_PASSWORD_LENGTH,
+    'account.passwordTooShort'
+  )
 });

@@ -1,7 +1,21 @@
+import { Refusal } from '@jarang/shared/errors.js';
+
 import { logIn, saveLogin } from './login';
 
+const FINAL_REFUSALS = [
+  'wrong_credentials',
+  'account_disabled',
+  'device_revoked'
+];
+
 /** A session's token and SIP details, renewed by the stored password. */
-export const openCredentials = ({ adapters, storage, account, onRenewed }) => {
+export const openCredentials = ({
+  adapters,
+  storage,
+  account,
+  onRenewed,
+  onShutOut
+}) => {
   const { secrets } = adapters;
   let token = null;
   let renewal = null;
@@ -9,8 +23,14 @@ export const openCredentials = ({ adapters, storage, account, onRenewed }) => {
   let isOpen = true;
 
   const logInAgain = async () => {
+    if (!isOpen) throw new Refusal('invalid_token');
     const password = await secrets.get('password');
-    const login = await logIn(adapters, { ...account, password });
+    const login = await logIn(adapters, { ...account, password }).catch(
+      error => {
+        if (FINAL_REFUSALS.includes(error.code)) onShutOut(error);
+        throw error;
+      }
+    );
     if (!isOpen) return;
     token = login.secrets.token;
     saving = saveLogin({ secrets, storage }, login);

@@ -1,11 +1,13 @@
 import { randomUUID } from 'expo-crypto';
-import { modelName, osName } from 'expo-device';
+import { modelName, osName, osVersion } from 'expo-device';
 import { getLocales } from 'expo-localization';
 
+import { alerts } from './alerts';
 import { createApi } from './api';
 import { createContactAdapters } from './contactAdapters';
 import { foreground } from './foreground';
 import { claimInstance } from './instance';
+import { links } from './links';
 import { createMessageAdapters } from './messageAdapters';
 import { microphone } from './microphone';
 import { network } from './network';
@@ -16,18 +18,22 @@ import { secrets } from './secrets';
 import { storage } from './storage';
 import { createTelephonyAdapters } from './telephonyAdapters';
 import { createTones } from './tones';
+import manifest from '../../package.json';
 
 export const createDeviceAdapters = () => ({
   ...createRecordingAdapters(),
   ...createContactAdapters(),
   ...createMessageAdapters(),
   ...createTelephonyAdapters(),
+  alerts,
+  appVersion: manifest.version,
   claimInstance,
   createApi,
   createRealtime,
   defaultServerAddress: ownServerAddress,
-  deviceName: [modelName, osName].filter(Boolean).join(', '),
+  deviceName: [modelName, osName, osVersion].filter(Boolean).join(' '),
   foreground,
+  links,
   locales: getLocales().map(locale => locale.languageTag),
   microphone,
   network,

@@ -1,31 +1,22 @@
 import { Refusal } from '@jarang/shared/errors.js';
 
-const DEVICE_ID_KEY = 'deviceId';
 const ACCOUNT_KEY = 'profile';
 
-export const SECRET_NAMES = ['password', 'token', 'sip'];
-
-const ownDeviceId = async ({ storage, newId }) => {
-  const id = (await storage.getItem(DEVICE_ID_KEY)) ?? newId();
-  await storage.setItem(DEVICE_ID_KEY, id);
-  return id;
-};
-
 /** No password goes to an address that is not a working Jarang server. */
-export const checkServer = async api => {
+export const openServer = async ({ createApi }, baseUrl) => {
+  const api = createApi({ baseUrl });
   const health = await api.get('/health');
   if (health?.product !== 'jarang') throw new Refusal('unreachable');
+  return api;
 };
 
 /** Signs in, and gives the account and its secrets without storing them. */
-export const logIn = async (adapters, login) => {
-  const { serverHost, serverPort, serverUrl, username, password } = login;
-  const api = adapters.createApi({ baseUrl: serverUrl });
-  await checkServer(api);
-  const deviceId = await ownDeviceId(adapters);
+export const logIn = async (adapters, details) => {
+  const { serverHost, serverPort, serverUrl, deviceId, password } = details;
+  const api = await openServer(adapters, serverUrl);
   const { token, sip, ...person } = await api.post('/auth/login', {
     host: serverHost,
-    username,
+    username: details.username,
     password,
     device: { id: deviceId, name: adapters.deviceName }
   });
@@ -35,10 +26,18 @@ export const logIn = async (adapters, login) => {
   };
 };
 
-/** The account goes last: it is what marks the device as signed in. */
-export const saveLogin = async ({ secrets, storage }, login) => {
-  for (const name of SECRET_NAMES) await secrets.set(name, login.secrets[name]);
-  await storage.set(ACCOUNT_KEY, login.account);
-};
+export const logOut = ({ createApi }, { serverUrl }, token) =>
+  createApi({ baseUrl: serverUrl, getToken: () => token }).post('/auth/logout');
 
 export const savedAccount = storage => storage.get(ACCOUNT_KEY);
+
+export const saveAccount = (storage, account) =>
+  storage.set(ACCOUNT_KEY, account);
+
+/** The account goes last: it is what marks the device as signed in. */
+export const saveLogin = async ({ secrets, storage }, login) => {
+  for (const [name, text] of Object.entries(login.secrets)) {
+    await secrets.set(name, text);
+  }
+  await saveAccount(storage, login.account);
+};

@@ -1,14 +1,20 @@
 import { eraseAccountStorage } from './accountStorage';
-import { SECRET_NAMES } from './login';
 
 const MARKER = 'wiping';
+const SECRET_NAMES = ['password', 'token', 'sip', 'pin'];
 
 /** Removes all that the account left here. The marker outlives a crash. */
-export const wipe = async ({ storage, secrets }, closeSession) => {
+export const wipe = async (adapters, closeSession) => {
+  const { alerts, files, recordingFiles, secrets, storage } = adapters;
   await storage.setItem(MARKER, 'true');
   await closeSession?.();
   await Promise.all(SECRET_NAMES.map(secrets.remove));
-  await eraseAccountStorage(storage);
+  await Promise.all([
+    eraseAccountStorage(storage),
+    recordingFiles.eraseAll(),
+    files.eraseAll(),
+    alerts.dismissAll()
+  ]);
   await storage.removeItem(MARKER);
 };
 

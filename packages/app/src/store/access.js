@@ -6,10 +6,14 @@ import { runtimeHook } from '../context';
 /** Who may use the app now. */
 export const createAccess = () =>
   createStore(
-    subscribeWithSelector(() => ({
+    subscribeWithSelector(set => ({
       // starting, openElsewhere, broken, signedOut or signedIn
       phase: 'starting',
-      session: null
+      session: null,
+      // The account whose data waits here, with the refusal that sealed it.
+      sealed: null,
+      isFirstRun: false,
+      endFirstRun: () => set({ isFirstRun: false })
     }))
   );
 

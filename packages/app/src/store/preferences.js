@@ -8,7 +8,13 @@ import {
 import { runtimeHook } from '../context';
 import { defaultLanguage } from '../rules/language';
 
-/** The settings that belong to the device and outlast a sign-out. */
+const PERSONAL_CHOICES = {
+  notifyCalls: true,
+  notifyMessages: true,
+  doNotDisturb: false
+};
+
+/** Settings, less the PIN. Language and theme outlast a sign-out. */
 export const createPreferences = ({ storage, locales }) =>
   createStore(
     subscribeWithSelector(
@@ -16,9 +22,8 @@ export const createPreferences = ({ storage, locales }) =>
         set => ({
           language: defaultLanguage(locales),
           theme: 'system',
-          notifyCalls: true,
-          notifyMessages: true,
-          doNotDisturb: false,
+          ...PERSONAL_CHOICES,
+          resetPersonalChoices: () => set(PERSONAL_CHOICES),
           choose: choices => set(choices)
         }),
         {

@@ -1,9 +1,13 @@
+import { wireAlerts } from './alerts';
 import { wireCalls } from './calls';
 import { wireContacts } from './contacts';
+import { wireDiagnostics } from './diagnostics';
 import { wireDirectory } from './directory';
+import { wireDoNotDisturb } from './doNotDisturb';
 import { wireLine } from './line';
 import { wireMessages } from './messages';
 import { wirePresence } from './presence';
+import { wirePush } from './push';
 import { wireRecordings } from './recordings';
 import { wireServerLink } from './serverLink';
 import { wireTelephony } from './telephony';
@@ -22,6 +26,10 @@ export const FEATURES = [
   wirePresence,
   wireTelephony,
   wireVoicemail,
+  wireAlerts,
+  wirePush,
+  wireDoNotDisturb,
+  wireDiagnostics,
   wireLine,
   wireServerLink
 ];

@@ -10,7 +10,11 @@ import { employees } from '../directory/tables.js';
 export const setDisabled = (db, id, disabled) =>
   changeDirectory(db, async (tx, stamp) => {
     await tx.update(accounts).set({ disabled }).where(eq(accounts.id, id));
-    await tx.update(employees).set(stamp).where(eq(employees.id, id));
+    // Enabling also brings back someone whom an import pruned.
+    await tx
+      .update(employees)
+      .set(disabled ? stamp : { ...stamp, removed: false })
+      .where(eq(employees.id, id));
     if (disabled) await endTokens(tx, { id });
   });
 

@@ -1,4 +1,5 @@
 import account from './account.json';
+import alerts from './alerts.json';
 import calls from './calls.json';
 import common from './common.json';
 import contacts from './contacts.json';
@@ -6,6 +7,7 @@ import directory from './directory.json';
 import history from './history.json';
 import keypad from './keypad.json';
 import messages from './messages.json';
+import pin from './pin.json';
 import presence from './presence.json';
 import recordings from './recordings.json';
 import settings from './settings.json';
@@ -14,6 +16,7 @@ import voicemail from './voicemail.json';
 
 export default [
   account,
+  alerts,
   calls,
   common,
   contacts,
@@ -21,6 +24,7 @@ export default [
   history,
   keypad,
   messages,
+  pin,
   presence,
   recordings,
   settings,

@@ -1,0 +1,118 @@
+import { Refusal } from '@jarang/shared/errors.js';
+
+import { WRONG_PINS_TO_WIPE } from '../rules/pinPolicy';
+import { parseServerAddress, serverUrlFor } from '../rules/serverAddress';
+import { openAccountStorage } from '../services/accountStorage';
+import {
+  logIn,
+  logOut,
+  saveAccount,
+  savedAccount,
+  saveLogin
+} from '../services/login';
+import { wipe } from '../services/wipe';
+import { openSession } from '../session';
+
+const isRevoked = error => error.code === 'device_revoked';
+
+const untilCallsEnd = ({ calls }) =>
+  new Promise(resolve =>
+    calls.subscribe(
+      state => state.calls.length,
+      count => count === 0 && resolve(),
+      { fireImmediately: true }
+    )
+  );
+
+/** An account's life on this device: signed in, sealed, wiped. */
+export const wireAccountLife = runtime => {
+  const { access, adapters, destination, lock, preferences } = runtime;
+  const { secrets } = adapters;
+  const storage = openAccountStorage(adapters.storage);
+
+  let isLeaving = false;
+
+  const enter = (account, isFirstRun = false) => {
+    const session = openSession(runtime, account, onShutOut);
+    access.setState({ phase: 'signedIn', session, sealed: null, isFirstRun });
+  };
+
+  /** Runs `leave(session)`, which gives the sealed account if one stays. */
+  const leaving = leave => async () => {
+    if (isLeaving) return;
+    isLeaving = true;
+    const { session } = access.getState();
+    if (session) access.setState({ phase: 'starting', session: null });
+    destination.getState().arrive();
+    await leave(session).then(
+      (sealed = null) => access.setState({ phase: 'signedOut', sealed }),
+      runtime.breakDown
+    );
+    isLeaving = false;
+  };
+
+  const wipeAccount = async session => {
+    await wipe(adapters, () => session?.close({ endToken: true }));
+    await lock.getState().load();
+    preferences.getState().resetPersonalChoices();
+  };
+  const signOut = leaving(wipeAccount);
+
+  // The dead token stays, so that the server can still say "revoked".
+  const seal = sealedBy =>
+    leaving(async session => {
+      await session.close();
+      const sealed = { ...(await savedAccount(storage)), sealedBy };
+      await saveAccount(storage, sealed);
+      await Promise.all(['password', 'sip'].map(secrets.remove));
+      await adapters.alerts.dismissAll();
+      return sealed;
+    })();
+
+  const onShutOut = async (refusal, session) => {
+    if (refusal.code === 'wrong_credentials') await untilCallsEnd(session);
+    if (!session.isOpen()) return;
+    return isRevoked(refusal) ? signOut() : seal(refusal.code);
+  };
+
+  const signIn = async (form, { replaceSealed = false } = {}) => {
+    if (replaceSealed) await signOut();
+    const { sealed } = access.getState();
+    const login = await logIn(adapters, {
+      ...form,
+      ...parseServerAddress(form.address),
+      serverUrl: serverUrlFor(form.address),
+      deviceId: sealed?.deviceId ?? adapters.newId()
+    }).catch(error => {
+      if (replaceSealed || !isRevoked(error)) throw error;
+    });
+    if (!login) return signIn(form, { replaceSealed: true });
+
+    if (sealed && sealed.id !== login.account.id) {
+      logOut(adapters, login.account, login.secrets.token).catch(() => {});
+      throw new Refusal('other_account');
+    }
+    await saveLogin({ secrets, storage }, login);
+    await lock.getState().admit();
+    enter(login.account, !sealed);
+  };
+
+  const resume = async () => {
+    const [account] = await Promise.all([
+      savedAccount(storage),
+      lock.getState().load()
+    ]);
+    const areTriesSpent = lock.getState().failedPinCount >= WRONG_PINS_TO_WIPE;
+    if (areTriesSpent) await wipeAccount();
+    if (areTriesSpent || !account)
+      return access.setState({ phase: 'signedOut' });
+    if (!account.sealedBy) return enter(account);
+
+    access.setState({ phase: 'signedOut', sealed: account });
+    logOut(adapters, account, secrets.get('token')).catch(
+      error => isRevoked(error) && signOut()
+    );
+  };
+
+  return { resume, signIn, signOut };
+};
