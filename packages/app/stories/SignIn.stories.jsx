@@ -9,3 +9,10 @@ const inPhase = phase =>
 export const Empty = inPhase('signedOut');
 export const OpenInAnotherTab = inPhase('openElsewhere');
 export const FailedToStart = inPhase('broken');
+
+export const AccountDisabled = scene(({ runtime, session }) =>
+  runtime.access.setState({
+    phase: 'signedOut',
+    sealed: { ...session.account.getState(), sealedBy: 'account_disabled' }
+  })
+);

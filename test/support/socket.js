@@ -1,0 +1,17 @@
+import { io } from 'socket.io-client';
+
+/** Gives a connected socket, or rejects with the server's refusal. */
+export const connectSocket = (url, token) =>
+  new Promise((resolve, reject) => {
+    const socket = io(url, {
+      auth: { token },
+      transports: ['websocket'],
+      reconnection: false,
+      forceNew: true
+    });
+    socket.once('connect', () => resolve(socket));
+    socket.once('connect_error', error => reject(error.data ?? error));
+  });
+
+export const nextEvent = (socket, event) =>
+  new Promise(resolve => socket.once(event, resolve));
