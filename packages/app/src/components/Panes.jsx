@@ -7,7 +7,7 @@ import {
   StyleSheet,
   View
 } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { size, space, themedStyles, useIsWide } from '../theme';
 
@@ -18,6 +18,8 @@ export const Page = ({ edges, avoidsKeyboard = true, style, children }) => {
     <KeyboardAvoidingView
       enabled={avoidsKeyboard}
       behavior="padding"
+      // The bar of a call in progress pushes every page down.
+      keyboardVerticalOffset={useSafeAreaFrame().y}
       style={styles.page}
     >
       <SafeAreaView edges={edges} style={[styles.fill, style]}>
