@@ -8,6 +8,7 @@ import { startBundler } from './bundler.js';
 import { startColleague } from './colleague/index.js';
 import { claimDevDatabase } from './database.js';
 import { startPbx } from './pbx/index.js';
+import { reportCallsTo } from './pbx/reporter.js';
 import { provisionExtensions } from './pbx/secrets.js';
 import { PORTS } from './ports.js';
 import { ECHO_EXTENSION, sampleLogins } from './sample/people.js';
@@ -15,6 +16,7 @@ import { seedSampleOrganisation } from './sample/seed.js';
 import { printingSenders } from './senders.js';
 import { devConfig } from './settings.js';
 
+const SERVER_URL = `http://127.0.0.1:${PORTS.server}`;
 const PROVISION_EVERY_MS = 3000;
 
 const requireFreePort = async port => {
@@ -61,10 +63,14 @@ const start = async () => {
     setTimeout(provision, PROVISION_EVERY_MS);
   };
   await provision();
-  await startPbx({ port: PORTS.pbx, secretOf: number => secrets.get(number) });
+  await startPbx({
+    port: PORTS.pbx,
+    secretOf: number => secrets.get(number),
+    reportCall: reportCallsTo(() => SERVER_URL, services.config.gatewaySecret)
+  });
 
   await startColleague(
-    `http://127.0.0.1:${PORTS.server}`,
+    SERVER_URL,
     sampleLogins.find(login => login.extension === ECHO_EXTENSION)
   );
   await startBundler(code => process.exit(code ?? 0));

@@ -27,7 +27,7 @@ test('a first run signs in and sets a PIN, and Settings removes it and signs out
   await press('Settings');
   expect(adapters.secrets.values.get('pin')).toContain('pbkdf2');
   await fireEvent(
-    await screen.findByRole('switch', { name: 'PIN lock' }),
+    await screen.findByLabelText('PIN lock'),
     'valueChange',
     false
   );

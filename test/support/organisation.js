@@ -1,11 +1,14 @@
 import { startTestServer } from './server.js';
 import { startPbx } from '../../dev/pbx/index.js';
+import { reportCallsTo } from '../../dev/pbx/reporter.js';
 
 /** A server and a stand-in PBX, with three colleagues who each hum a tone. */
 export const startOrganisation = async (settings, handedIn) => {
   const secrets = new Map();
   const secretOf = extension => secrets.get(extension);
-  const pbx = await startPbx({ secretOf });
+  const secret = settings?.GATEWAY_SECRET;
+  const reportCall = secret && reportCallsTo(() => server.url, secret);
+  const pbx = await startPbx({ secretOf, reportCall });
   const server = await startTestServer(
     { SIP_PORT: String(pbx.port), ...settings },
     handedIn
@@ -24,7 +27,11 @@ export const startOrganisation = async (settings, handedIn) => {
     addUser,
     ...(await addColleagues(addUser)),
     startPbxAgain: async () => {
-      organisation.pbx = await startPbx({ port: pbx.port, secretOf });
+      organisation.pbx = await startPbx({
+        port: pbx.port,
+        secretOf,
+        reportCall
+      });
     },
     close: () => Promise.all([server.close(), organisation.pbx.close()])
   };

@@ -2,7 +2,7 @@ import { createTranslator } from './locales';
 import { checkCallEngine } from './services/callEngine';
 import { withPatience } from './services/patientSecrets';
 import { openStorageFormat } from './services/storageFormat';
-import { isWipeUnfinished, wipe } from './services/wipe';
+import { wipe } from './services/wipe';
 import { createAccess } from './store/access';
 import { createDestination } from './store/destination';
 import { createLock } from './store/lock';
@@ -40,7 +40,6 @@ export const createRuntime = handedIn => {
     await (takingOver ??= takeOver());
     // The iOS keychain outlives an uninstall, so a first run wipes too.
     await openStorageFormat(adapters.storage, () => wipe(adapters));
-    if (await isWipeUnfinished(adapters)) await wipe(adapters);
     await preferences.persist.rehydrate();
     await runtime.resume();
   };

@@ -13,6 +13,13 @@ const waitBriefly = promises =>
     Promise.allSettled(promises).then(() => resolve(clearTimeout(timer)));
   });
 
+const until = (store, isMet) =>
+  new Promise(resolve => {
+    const check = state => isMet(state) && resolve(unsubscribe());
+    const unsubscribe = store.subscribe(check);
+    check(store.getState());
+  });
+
 /** Everything that lives while one account is signed in. */
 export const openSession = (runtime, savedAccount, onShutOut) => {
   const { adapters } = runtime;
@@ -22,7 +29,8 @@ export const openSession = (runtime, savedAccount, onShutOut) => {
     adapters,
     storage,
     account: savedAccount,
-    onRenewed: renewed => account.setState(renewed),
+    fetchAccount: () => session.api.get('/account'),
+    onChange: changed => account.setState(changed),
     onShutOut: refusal => onShutOut(refusal, session)
   });
   const server = {
@@ -40,6 +48,8 @@ export const openSession = (runtime, savedAccount, onShutOut) => {
     api: adapters.createApi(server),
     realtime: adapters.createRealtime(server),
     isOpen: () => isOpen,
+    untilCallsEnd: () =>
+      until(session.calls, ({ calls }) => calls.length === 0),
     onClose: (...steps) => closers.push(...steps),
 
     close: async ({ endToken = false } = {}) => {

@@ -24,6 +24,7 @@ const OPEN_ROUTES = {
 };
 const GUARDED_ROUTES = {
   'POST /auth/logout': null,
+  'GET /account': null,
   'GET /directory': null,
   'GET /messages': null,
   'GET /messages/threads': null,

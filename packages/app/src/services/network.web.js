@@ -1,13 +1,15 @@
 export const network = {
   subscribe: listener => {
     const stop = new AbortController();
-    const listen = (target, event, isConnected) =>
-      target?.addEventListener(event, () => listener(isConnected()), {
-        signal: stop.signal
-      });
-    listen(window, 'online', () => true);
-    listen(window, 'offline', () => false);
-    listen(navigator.connection, 'change', () => navigator.onLine);
+    const options = { signal: stop.signal };
+    addEventListener('online', () => listener(true, true), options);
+    addEventListener('offline', () => listener(false), options);
+    // This also fires for a new estimate of speed, so it proves no change.
+    navigator.connection?.addEventListener(
+      'change',
+      () => listener(navigator.onLine),
+      options
+    );
     // onLine is false on a machine with loopback alone, where Jarang works.
     listener(true);
     return () => stop.abort();

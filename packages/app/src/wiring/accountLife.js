@@ -10,19 +10,10 @@ import {
   savedAccount,
   saveLogin
 } from '../services/login';
-import { wipe } from '../services/wipe';
+import { isWipeUnfinished, wipe } from '../services/wipe';
 import { openSession } from '../session';
 
 const isRevoked = error => error.code === 'device_revoked';
-
-const untilCallsEnd = ({ calls }) =>
-  new Promise(resolve =>
-    calls.subscribe(
-      state => state.calls.length,
-      count => count === 0 && resolve(),
-      { fireImmediately: true }
-    )
-  );
 
 /** An account's life on this device: signed in, sealed, wiped. */
 export const wireAccountLife = runtime => {
@@ -70,7 +61,7 @@ export const wireAccountLife = runtime => {
     })();
 
   const onShutOut = async (refusal, session) => {
-    if (refusal.code === 'wrong_credentials') await untilCallsEnd(session);
+    if (refusal.code === 'wrong_credentials') await session.untilCallsEnd();
     if (!session.isOpen()) return;
     return isRevoked(refusal) ? signOut() : seal(refusal.code);
   };
@@ -98,14 +89,15 @@ export const wireAccountLife = runtime => {
   };
 
   const resume = async () => {
-    const [account] = await Promise.all([
+    const [account, wasWiping] = await Promise.all([
       savedAccount(storage),
+      isWipeUnfinished(adapters),
       lock.getState().load()
     ]);
-    const areTriesSpent = lock.getState().failedPinCount >= WRONG_PINS_TO_WIPE;
-    if (areTriesSpent) await wipeAccount();
-    if (areTriesSpent || !account)
-      return access.setState({ phase: 'signedOut' });
+    const mustWipe =
+      wasWiping || lock.getState().failedPinCount >= WRONG_PINS_TO_WIPE;
+    if (mustWipe) await wipeAccount();
+    if (mustWipe || !account) return access.setState({ phase: 'signedOut' });
     if (!account.sealedBy) return enter(account);
 
     access.setState({ phase: 'signedOut', sealed: account });

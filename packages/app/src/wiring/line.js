@@ -1,50 +1,54 @@
 import isEqual from 'lodash/isEqual';
+import throttle from 'lodash/throttle';
 
 const KEYCHAIN_RETRY_MS = 2000;
-const MISSING_SECRET_RETRY_MS = 300_000;
+const REFETCH_EVERY_MS = 60_000;
 
 /** Keeps the account registered on the PBX, with or without our server. */
 export const wireLine = (session, { adapters }) => {
   const { callEngine, foreground, network } = adapters;
-  const { account, credentials } = session;
+  const { account, credentials, directory } = session;
   let registeredWith = null;
   let retryTimer = null;
 
-  const showStatus = ({ state, reason }) =>
+  const showStatus = ({ state, reason }) => {
     account.setState({ registrationState: state, registrationReason: reason });
-
-  const retryLater = (step, wait) => {
-    clearTimeout(retryTimer);
-    retryTimer = setTimeout(step, wait);
+    // The secret or the PBX's address may have changed on the server.
+    if (reason) refetchSparingly();
   };
 
   const register = async () => {
+    clearTimeout(retryTimer);
     const sip = await credentials.getSip().catch(() => null);
     if (!session.isOpen()) return;
-    // The keychain can refuse for a moment as the phone wakes.
-    if (!sip) return retryLater(register, KEYCHAIN_RETRY_MS);
-    if (!sip.secret) {
-      const isNews = account.getState().registrationReason !== 'no_secret';
+    if (!sip) {
+      retryTimer = setTimeout(register, KEYCHAIN_RETRY_MS);
+    } else if (!sip.secret || !sip.username) {
       showStatus({ state: 'failed', reason: 'no_secret' });
-      return retryLater(fetchSecret, isNews ? 0 : MISSING_SECRET_RETRY_MS);
+    } else if (!isEqual(sip, registeredWith)) {
+      registeredWith = sip;
+      await session.untilCallsEnd();
+      const { displayName, deviceId } = account.getState();
+      if (session.isOpen())
+        callEngine.register({ ...sip, displayName, deviceId });
     }
-    if (isEqual(sip, registeredWith)) return;
-    registeredWith = sip;
-    const { displayName, deviceId } = account.getState();
-    callEngine.register({ ...sip, displayName, deviceId });
   };
 
-  const fetchSecret = () => credentials.renew().then(register, register);
-
-  const checkIf = isUsable => isUsable && callEngine.checkConnection();
+  const refetch = () => credentials.refresh().then(register, register);
+  const refetchSparingly = throttle(refetch, REFETCH_EVERY_MS);
 
   session.onClose(
-    callEngine.on('registration', status => {
-      showStatus(status);
-      if (status.reason === 'secret_rejected') fetchSecret();
-    }),
-    network.subscribe(() => callEngine.checkConnection()),
-    foreground.subscribe(checkIf),
+    callEngine.on('registration', showStatus),
+    // Once after the start, and whenever our own entry changes.
+    directory.subscribe(
+      ({ find }) => find(account.getState().id)?.updatedAt,
+      refetch
+    ),
+    network.subscribe((isConnected, hasNetworkChanged) =>
+      callEngine.checkConnection({ hasNetworkChanged })
+    ),
+    foreground.subscribe(isActive => isActive && callEngine.checkConnection()),
+    refetchSparingly.cancel,
     () => clearTimeout(retryTimer),
     callEngine.unregister
   );

@@ -32,6 +32,9 @@ const findByUsername = async (db, username) =>
 const findByExtension = async (db, extension) =>
   (await selectAccounts(db, eq(employees.extension, extension)))[0];
 
+export const findAccountById = async (db, id) =>
+  (await selectAccounts(db, eq(accounts.id, id)))[0];
+
 export const findAccount = async (db, usernameOrExtension) =>
   (await findByUsername(db, usernameOrExtension)) ??
   findByExtension(db, usernameOrExtension);

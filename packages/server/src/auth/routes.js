@@ -6,7 +6,7 @@ import { requireToken } from './requireToken.js';
 import { createGuessGuard } from './throttle.js';
 import { endTokens, issueToken, refuseRevokedDevice } from './tokens.js';
 import { checkPassword } from '../accounts/passwords.js';
-import { identify } from '../accounts/queries.js';
+import { findAccountById, identify } from '../accounts/queries.js';
 import { openSecret } from '../accounts/sipSecrets.js';
 import { validate } from '../http/validate.js';
 
@@ -65,6 +65,11 @@ export const authRoutes = services => {
       response.status(204).end();
     }
   );
+
+  routes.get('/account', requireToken(services), async (request, response) => {
+    const account = await findAccountById(db, request.user.id);
+    response.json(describeAccount(config, account));
+  });
 
   return routes;
 };
