@@ -56,7 +56,7 @@ export const createEngine = platform => {
     const old = switchboard
       .all()
       .find(it => it.session === invitation.replacee);
-    if (!old || !isConnected(old.describe())) {
+    if (!old || !isConnected(old.describe()) || switchboard.find(party.id)) {
       return invitation.reject({ statusCode: 481 });
     }
     const call = switchboard.replace(old, party, legOn(invitation));

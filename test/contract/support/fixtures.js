@@ -15,6 +15,8 @@ export const test = base.extend({
   // sip or scripted
   kind: ['sip', { option: true }],
   wakeWaitMs: [30_000, { option: true }],
+  // Lets a test put a page's clock forward.
+  hasFakeClock: [false, { option: true }],
 
   enginePageUrl: [
     async ({ browserName: _ }, provide) => {
@@ -38,12 +40,16 @@ export const test = base.extend({
   },
 
   /** Gives a registered phone; with `details`, one that is still trying. */
-  phone: async ({ kind, pbx, newDevice, enginePageUrl }, provide) => {
+  phone: async (
+    { kind, hasFakeClock, pbx, newDevice, enginePageUrl },
+    provide
+  ) => {
     let page = null;
     await provide(async (extension, details) => {
       // Scripted phones share their exchange, and so their page.
       if (kind === 'sip' || !page) {
         page = await newDevice({ hertz: TONES[extension] });
+        if (hasFakeClock) await page.clock.install();
         await page.goto(enginePageUrl);
         await page.evaluate(secrets => (window.secrets = secrets), SECRETS);
       }

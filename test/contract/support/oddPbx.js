@@ -42,7 +42,11 @@ export const watchPbx = pbx => {
   let sequence = 100_000;
 
   /** A re-INVITE to the caller in the name of the phone that answered. */
-  const reinvite = async (caller, far, { headers, hasOffer = true } = {}) => {
+  const reinvite = async (
+    caller,
+    far,
+    { headers, hasOffer = true, direction = 'sendrecv' } = {}
+  ) => {
     const invite = sentBy(caller, isRequest('INVITE')).at(-1);
     const answer = sentBy(far, isResponseTo('INVITE', 200)).at(0);
     const number = ++sequence;
@@ -56,7 +60,7 @@ export const watchPbx = pbx => {
         ...(hasBody && { 'Content-Type': 'application/sdp' }),
         ...headers
       };
-      const body = hasBody ? answer.body : '';
+      const body = hasBody ? answer.body.replace('sendrecv', direction) : '';
       pbx.deliver(ownRequest(method, contactOf(invite), dialog, body));
     };
     send('INVITE', hasOffer);

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { buildSync } from 'esbuild';
 import once from 'lodash/once.js';
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { expectToHear } from '../../support/chromium.js';
@@ -18,9 +19,20 @@ const bundle = once(
     }).outputFiles[0].text
 );
 
-export const serveEnginePage = (request, response) =>
-  request.url === '/engine.js'
-    ? response.setHeader('Content-Type', 'text/javascript').end(bundle())
+const SCRIPTS = {
+  '/engine.js': bundle,
+  '/audioTap.worklet.js': () =>
+    readFileSync(
+      new URL(
+        '../../../packages/app/public/audioTap.worklet.js',
+        import.meta.url
+      )
+    )
+};
+
+export const serveEnginePage = ({ url }, response) =>
+  SCRIPTS[url]
+    ? response.setHeader('Content-Type', 'text/javascript').end(SCRIPTS[url]())
     : response
         .setHeader('Content-Type', 'text/html')
         .end('<script src="/engine.js"></script>');
