@@ -19,6 +19,12 @@ import {
 import { useContacts } from '../store/contacts';
 import { space } from '../theme';
 
+// Said under Save too, because the keyboard may hide the field at fault.
+const faultOf = ({ status, submitCount, isValid }) => {
+  if (submitCount > 0 && !isValid) return 'contacts.checkFields';
+  return status === 'failed' ? 'contacts.notSaved' : null;
+};
+
 export const ContactEditorScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { id, name, number } = route.params ?? {};
@@ -44,6 +50,7 @@ export const ContactEditorScreen = ({ navigation, route }) => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
+  const fault = faultOf(form);
   return (
     <FormikProvider value={form}>
       <Page>
@@ -58,12 +65,8 @@ export const ContactEditorScreen = ({ navigation, route }) => {
             onPress={form.submitForm}
           />
         </TitleHeader>
-        {form.status === 'failed' && (
-          <Banner
-            tone="negative"
-            text={t('contacts.notSaved')}
-            style={styles.banner}
-          />
+        {fault && (
+          <Banner tone="negative" text={t(fault)} style={styles.banner} />
         )}
         <Column>
           <FormField

@@ -18,6 +18,9 @@ const PHONE_LABEL =
   /(?<!\p{L})(?:tel|mob|cell|fax|faks|uyali|тел|моб|сот|раб|гор|факс)\p{L}*\.?:?/giu;
 const EXTENSION_SUFFIX =
   /\(?(?<!\p{L})(?:x|ext|доб|вн|внутр|ichki|ички)[.: ]*(\d[\d-]*)\)?/giu;
+const BRACKETED_EXTENSION = /(?<=\d) ?\((\d{2,6})\)(?= ?(?:$|[,;]))/g;
+// The 68 of "233-45-67/68" is a second line or an extension.
+const SHORTENED = /(?:\d[ -]?){7}[,/] ?\d\d ?(?:$|[,;/])/;
 
 export const badRow = cause => new Refusal('bad_row', cause);
 
@@ -35,8 +38,8 @@ export const cleanCell = (cell = '') => {
 
 /** Gives the digits of 2044.0, 2,044 and 9.98900000044E+11. */
 export const wholeNumber = text => {
-  if (/^\d+(?:[ ,.]\d{3})*[.,]00?$/.test(text)) {
-    return text.replace(/[.,]00?$|\D/g, '');
+  if (/^\+?\d+(?:[ ,.]\d{3})*[.,]00?$/.test(text)) {
+    return text.replace(/[.,]00?$|[ ,.]/g, '');
   }
   if (/^(?:\d\d?,\d{3}|\d{1,3}(?:,\d{3}){2,})$/.test(text)) {
     return text.replaceAll(',', '');
@@ -55,13 +58,20 @@ const splitAtSpaces = text =>
   /^(?:\+?(?:\d-?){7,}(?: |$))+$/.test(text) ? text.split(' ') : [text];
 
 /** The numbers in one cell, each still as it was written. */
-export const splitNumbers = (cell = '') =>
-  wholeNumber(cleanCell(cell.normalize('NFKC').trim().replaceAll('\n', ';')))
+export const splitNumbers = (cell = '') => {
+  const text = cleanCell(cell.normalize('NFKC').trim().replaceAll('\n', ';'));
+  const numbers = wholeNumber(text);
+  if (SHORTENED.test(numbers)) {
+    throw badRow(`write each number of "${text}" in full`);
+  }
+  return numbers
     .replace(EXTENSION_SUFFIX, ';$1')
+    .replace(BRACKETED_EXTENSION, ';$1')
     .replace(PHONE_LABEL, ';')
     .split(/[,;/|]| (?=\(?\+)/)
     .flatMap(part => splitAtSpaces(part.trim()))
     .filter(part => stripNumber(part) !== '');
+};
 
 /** A spreadsheet drops the plus of +998900000044 as it does any number's. */
 export const restorePlus = (number, country) =>

@@ -2,10 +2,11 @@ import fc from 'fast-check';
 
 import { startImportServer } from '../../../../test/support/importing.js';
 import { csvOf } from '../../../../test/support/spreadsheets.js';
+import { removeAccount, setDisabled } from '../accounts/lifecycle.js';
 
-let load, people, empty, close;
+let server, load, people, empty, close;
 beforeAll(async () => {
-  ({ load, people, empty, close } = await startImportServer());
+  ({ server, load, people, empty, close } = await startImportServer());
 });
 afterAll(() => close());
 
@@ -48,6 +49,19 @@ test('a disabled or pruned account is never enabled', async () => {
   const { problems } = await load(staff('aziz,Aziz,11', 'olga,Olga,12'));
   expect(problems).toEqual(lines(/enable aziz/, /enable olga/));
   expect(await column('disabled')).toEqual([true, true]);
+});
+
+test("a pruned account's token stays ended once the account is enabled", async () => {
+  const { id, token } = await server.addSignedInUser();
+  await load(staff('aziz,Aziz,11'), { prune: true });
+  await setDisabled(server.services.db, id, false);
+  expect((await server.request('GET /directory', { token })).status).toBe(401);
+});
+
+test("a namesake never inherits a removed account's entry", async () => {
+  const { id } = await server.addUser({ fullName: 'Jasur', extension: '15' });
+  await removeAccount(server.services.db, id);
+  expect((await load(staff('jasur,Jasur,15'))).added).toHaveLength(1);
 });
 
 test('--prune spares whoever a bad row may mean', async () => {

@@ -133,6 +133,7 @@ test.each([
   ['extension', '="0101"', { extension: '0101' }],
   ['Внутр. тел.', '20-44 / 20-45', { extension: '2044', phones: ['2045'] }],
   ['phones', '9.98900000044E+11', { phones: ['+998900000044'] }],
+  ['phones', '200-00-00 (144)', { extension: '144', phones: ['2000000'] }],
   ['phones', '998000044', { phones: ['998000044'] }],
   ['phones', '+998 90 000 00 44\n(71) 000-00-44', TWO_PHONES],
   ['phones', 'моб.: +998900000044 раб. 71 000 00 44', TWO_PHONES],
@@ -161,7 +162,8 @@ test('reports each bad row with its line and cause, and takes the rest', async (
       'Mail,2005,,nobody',
       'Slid,2006,900000006,900000007,slid@example.org',
       'Joined,2007,90 000 00 08 90 000 00 09,',
-      'Total: 7'
+      'Short,2008,71 000-00-10/11,',
+      'Total: 8'
     ].join('\r\n')
   );
   expect(problems).toEqual(
@@ -172,7 +174,8 @@ test('reports each bad row with its line and cause, and takes the rest', async (
       /^Line 8: .*valid email: "nobody"/,
       /^Line 9: .*more cells than headers/,
       /^Line 10: .*comma between/,
-      /^Line 11: .*nothing beside "Total: 7"/
+      /^Line 11: .*in full/,
+      /^Line 12: .*nothing beside "Total: 8"/
     ].map(expect.stringMatching)
   );
   expect(await people()).toMatchObject([{ fullName: 'Good' }]);

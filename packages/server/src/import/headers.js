@@ -36,10 +36,13 @@ const PATTERNS = {
     'middlename|patronymic|отчество|otasiningismi|отасинингисми|sharifi?|шарифи?'
   ],
   department: [
-    'department|dept|отдел|(?:структурное)?подразделение(?:организации)?|bolimi?(?:nomi)?|бўлими?(?:номи)?|(?:tarkibiy)?bolinma(?:si)?|(?:таркибий)?бўлинма(?:си)?',
+    'department(?:name)?|dept|(?:наименование|название)?(?:отдела?|(?:структурно(?:е|го))?подразделени[ея])(?:организации)?|bolimi?(?:nomi)?|б[ўу]лими?(?:номи)?|(?:tarkibiy)?bolinma(?:si)?|(?:таркибий)?бўлинма(?:си)?',
     'division|департамент|управление|departament|boshqarma(?:si)?|бошқарма(?:си)?'
   ],
-  position: ['position|jobtitle|должность|lavozimi?|лавозими?', 'title'],
+  position: [
+    'position|jobtitle|(?:занимаемая|наименование)?должност[ьи]|(?:egallabturgan)?lavozimi?|(?:эгаллабтурган)?лавозими?',
+    'title'
+  ],
   extension: [
     `${PHONE}(?:ext|(?:user)?extension|internal|вн|внут|внутр|внутренний|доб|добавочный|ichki|ички)${PHONE}|ip(?:phone|телефон|telefon)`
   ],

@@ -99,12 +99,11 @@ const findByIdentity = ({ values }, index) => {
   };
 };
 
-const findByNameAndExtension = ({ values }, index, claims) => {
+const findByNameAndExtension = ({ values }, index, isUnnamed) => {
   const matches = index
     .nameAndExtension(values)
-    .filter(employee => !claims.has(employee) && couldBe(values, employee));
-  const present = matches.filter(employee => !employee.removed);
-  if (present.length < 2) return { employee: present[0] ?? matches[0] };
+    .filter(employee => isUnnamed(employee) && couldBe(values, employee));
+  if (matches.length < 2) return { employee: matches[0] };
   return {
     fault:
       'several entries have this name and extension; add a username or personnel number'
@@ -149,10 +148,11 @@ export const matchRows = (rows, stored, { prune }) => {
   const keys = createKeys();
   const index = indexPeople(stored, keys);
   const claims = new Map();
+  const isUnnamed = employee => !employee.removed && !claims.has(employee);
   const unmatched = () => rows.filter(row => isOpen(row) && !row.employee);
   const claimWith = find => {
     for (const row of unmatched()) {
-      const { employee, fault } = find(row, index, claims);
+      const { employee, fault } = find(row, index, isUnnamed);
       if (claims.has(employee)) repeat(row, claims.get(employee));
       else Object.assign(row, { employee, fault });
       if (row.employee) claims.set(employee, row);
@@ -162,7 +162,6 @@ export const matchRows = (rows, stored, { prune }) => {
   markRepeats(unmatched(), keys);
   claimWith(findByIdentity);
   claimWith(findByNameAndExtension);
-  const isUnnamed = employee => !employee.removed && !claims.has(employee);
   const isLeftOver = employee => isUnnamed(employee) && !employee.disabled;
   for (const row of unmatched()) checkNewcomer(row, index, isLeftOver, prune);
 

@@ -123,7 +123,7 @@ export const planImport = (fileRows, stored, options) => {
     .filter(row => row.next && !row.fault)
     .map(row => changeOf(row.employee, row.next));
   return {
-    added: changes.filter(({ before }) => !before),
+    added: changes.filter(({ before, after }) => !before && !after.removed),
     changed: changes.filter(({ before, fields }) => before && fields.length),
     removed: leavers.map(removalOf),
     unchangedCount: changes.filter(({ fields }) => !fields.length).length,

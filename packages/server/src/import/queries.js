@@ -5,6 +5,7 @@ import intersection from 'lodash/intersection.js';
 import snakeCase from 'lodash/snakeCase.js';
 
 import { accounts } from '../accounts/tables.js';
+import { endTokens } from '../auth/tokens.js';
 import { employees } from '../directory/tables.js';
 
 const BATCH_SIZE = 5000;
@@ -91,4 +92,9 @@ export const writeChanges = async (tx, stamp, changes, onProgress) => {
   if (count >= BATCH_SIZE) {
     await tx.execute(sql`analyze ${employees}, ${accounts}`);
   }
+  // Last, because servers look for the tokens that ended a moment ago.
+  const disabledIds = changes
+    .filter(({ before, fields }) => before && fields.includes('disabled'))
+    .map(({ after }) => after.id);
+  await endTokens(tx, { id: sql`any(${sql.param(disabledIds)})` });
 };
