@@ -5,6 +5,8 @@ import { RowList } from '../../components/Rows';
 
 const PAGE_ROWS = 300;
 
+const SheetScroller = props => <BottomSheetScrollView {...props} />;
+
 /**
  * A RowList that grows as it is scrolled, because FlashList lays out every item
  * that it is given. It returns to the top when `subject` changes.
@@ -22,7 +24,7 @@ export const PagedList = ({ items, subject, inSheet = false, ...props }) => {
   return (
     <RowList
       ref={list}
-      renderScrollComponent={inSheet ? BottomSheetScrollView : undefined}
+      renderScrollComponent={inSheet ? SheetScroller : undefined}
       items={useMemo(() => items.slice(0, count), [items, count])}
       onEndReachedThreshold={5}
       onEndReached={() =>
