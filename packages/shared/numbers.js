@@ -1,8 +1,7 @@
 export const MAX_NUMBER_LENGTH = 20;
 
 // Spaces, brackets, dots, every dash, and the marks that come with a paste.
-const DECORATION =
-  /[\s().\-\u00ad\u200b-\u200f\u2010-\u2015\u202a-\u202e\u2060-\u2069\u2212]/g;
+const DECORATION = /[\s().\p{Pd}\p{Cf}\u2212]/gu;
 
 export const stripNumber = text => text.replace(DECORATION, '');
 

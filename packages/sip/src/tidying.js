@@ -40,6 +40,14 @@ const repair = (value, rule) => {
     .find(address => isUsable(address, rule));
 };
 
+// sip.js reads only the first, and the others must go back as they came.
+const tidyFirstVia = head =>
+  head.replace(/^(v(?:ia)?\s*:\s*)([^\r]*)/im, (line, name, value) =>
+    Grammar.parse(value.trim(), 'Via') === -1
+      ? name + value.replace(/\s[\w.-]+/, ` ${NOWHERE}`)
+      : line
+  );
+
 const tidyHeader = line => {
   const [, name, value] = /^([\w-]+)\s*:\s*([^]*)$/.exec(line) ?? [];
   const rule = RULES[name?.toLowerCase()];
@@ -59,5 +67,5 @@ export const tidyMessage = text => {
   if (headEnd < 0) return text;
   const [startLine, ...lines] = text.slice(0, headEnd).split(/\r\n(?![ \t])/);
   const head = [startLine, ...preferMd5(lines).map(tidyHeader)];
-  return head.join('\r\n') + text.slice(headEnd);
+  return tidyFirstVia(head.join('\r\n')) + text.slice(headEnd);
 };

@@ -1,6 +1,7 @@
 // Runs in Chromium: holds call engines, and a log of what each has emitted.
 import { createSipEngine } from '@jarang/sip';
 
+import { attachCallsStore } from './appCalls.js';
 import { createScriptedExchange } from '../../../dev/scripted/callEngine.js';
 
 const exchange = createScriptedExchange({
@@ -8,6 +9,7 @@ const exchange = createScriptedExchange({
 });
 
 window.exchange = exchange;
+window.attachCallsStore = attachCallsStore;
 window.phones = [];
 window.addPhone = kind => {
   const engine = kind === 'sip' ? createSipEngine() : exchange.createEngine();
