@@ -1,3 +1,4 @@
+import { contactNameOf } from '@jarang/shared/push.js';
 import { SIPExtension } from 'sip.js/lib/api/user-agent-options.js';
 import { UserAgent } from 'sip.js/lib/api/user-agent.js';
 
@@ -9,7 +10,7 @@ const RING_LIMIT_S = 180;
 export const createUserAgent = ({ account, transportOptions, delegate }) => {
   const { transport, host, port, path } = account;
   // The same Contact after a restart replaces the old binding on the PBX.
-  const contactName = account.deviceId.replace(/\W/g, '').slice(0, 12);
+  const contactName = contactNameOf(account.deviceId);
 
   return new UserAgent({
     uri: addressOf(account.username, account.domain),
