@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { array, number, object } from 'yup';
+import { array, number, object, string } from 'yup';
 
 import { text, trimmedText } from './fields.js';
 
@@ -31,23 +31,28 @@ export const MESSAGE_EVENTS = {
 };
 
 /** The same name always gives the same UUID (RFC 9562, version 8). */
-export const uuidOf = name =>
-  bytesToHex(sha256(utf8ToBytes(name))).replace(
-    /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
-    '$1-$2-8$3-8$4-$5'
-  );
+export const uuidOf = name => {
+  const hex = bytesToHex(sha256(utf8ToBytes(name)).subarray(0, 16));
+  return [
+    hex.slice(0, 8),
+    hex.slice(8, 12),
+    `8${hex.slice(13, 16)}`,
+    `8${hex.slice(17, 20)}`,
+    hex.slice(20)
+  ].join('-');
+};
 
 /** A thread is its set of participants, the user included. */
 export const threadIdOf = participantIds =>
   uuidOf([...new Set(participantIds)].sort().join());
 
 export const uuid = () =>
-  text()
+  string()
     .transform(value =>
       typeof value === 'string' ? value.toLowerCase() : value
     )
     .matches(
-      /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/,
+      /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i,
       ({ path }) => `${path} must be a UUID`
     );
 

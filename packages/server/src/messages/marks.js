@@ -16,8 +16,8 @@ const userId = given('userId', 'uuid');
 const categoryId = given('categoryId', 'uuid');
 
 /** Prepares the update of the copies that `chosen` selects. */
-const prepareChange = (db, name, { chosen, set }) => {
-  const run = prepareSteps(db, name, {
+const prepareChange = (db, { name, chosen, set }) => {
+  const steps = {
     touched: sql`
       select user_id, message_id, thread_id, ordinal as turn from (${chosen}) c`,
     ...versionSteps,
@@ -26,11 +26,13 @@ const prepareChange = (db, name, { chosen, set }) => {
       from versioned v
       where (c.user_id, c.thread_id, c.ordinal) = (v.user_id, v.thread_id, v.turn)
       returning c.user_id as "userId", c.message_id as id`
-  });
+  };
+  const run = prepareSteps(db, steps, name);
   return values => run({ ...values, stamp: newStamp() });
 };
 
 const READING = {
+  name: 'markRead',
   chosen: sql`
     with unread as (
       select * from ${copies}
@@ -61,7 +63,7 @@ export const announceChanges = (io, event, details, changed) => {
 };
 
 export const createReadMarker = ({ db, io }) => {
-  const markSome = prepareChange(db, 'mark_read', READING);
+  const markSome = prepareChange(db, READING);
 
   return async (readerId, { threadId, upTo }) => {
     for (;;) {
@@ -74,14 +76,14 @@ export const createReadMarker = ({ db, io }) => {
 
 /** Takes `{ userId, id, categoryId }`, and gives the copies that it changed. */
 export const moveCopy = (tx, values) =>
-  prepareChange(tx, 'move_copy', {
+  prepareChange(tx, {
     chosen: copyOf(given('id', 'uuid')),
     set: sql`category_id = ${categoryId}`
   })(values);
 
 /** Takes `{ userId, categoryId }`, and gives the copies that it changed. */
 export const moveAllToInbox = (tx, values) =>
-  prepareChange(tx, 'move_all_to_inbox', {
+  prepareChange(tx, {
     chosen: sql`
       select * from ${copies}
       where user_id = ${userId} and category_id = ${categoryId}`,

@@ -1,5 +1,6 @@
 import { INBOX_ID, SENT_ID } from '@jarang/shared/messages.js';
 import { sql } from 'drizzle-orm';
+import mapValues from 'lodash/mapValues.js';
 
 import { categories, changes, copies, mailboxes, messages } from './tables.js';
 import { given, prepareSteps } from '../db/steps.js';
@@ -126,25 +127,31 @@ const CHANGE_STEPS = {
     from mailbox, known`
 };
 
+const HISTORY_STEPS = {
+  page: sql`
+    select ${message} as message from (
+      select * from ${copies}
+      where user_id = ${userId} and thread_id = ${given('threadId', 'uuid')}
+        and ordinal < ${before}
+      order by ordinal desc ${limitOf(PAGE_SIZES.history + 1)}
+    ) c order by ordinal`
+};
+
+const MESSAGE_STEPS = {
+  found: sql`select ${message} as message from ${copyOf(given('id', 'uuid'))} c`
+};
+
 /** Each is one statement, so its counts, messages and cursor agree. */
-export const prepareQueries = db => ({
-  selectChanges: prepareSteps(db, 'select_changes', CHANGE_STEPS),
-  selectThreads: prepareSteps(db, 'select_threads', threadListSteps(sql`true`)),
-  selectCategory: prepareSteps(
-    db,
-    'select_category',
-    threadListSteps(sql`category_id = ${given('categoryId', 'uuid')}`)
-  ),
-  selectHistory: prepareSteps(db, 'select_history', {
-    page: sql`
-      select ${message} as message from (
-        select * from ${copies}
-        where user_id = ${userId} and thread_id = ${given('threadId', 'uuid')}
-          and ordinal < ${before}
-        order by ordinal desc ${limitOf(PAGE_SIZES.history + 1)}
-      ) c order by ordinal`
-  }),
-  selectMessage: prepareSteps(db, 'select_message', {
-    found: sql`select ${message} as message from ${copyOf(given('id', 'uuid'))} c`
-  })
-});
+export const prepareQueries = db =>
+  mapValues(
+    {
+      selectChanges: CHANGE_STEPS,
+      selectThreads: threadListSteps(sql`true`),
+      selectCategory: threadListSteps(
+        sql`category_id = ${given('categoryId', 'uuid')}`
+      ),
+      selectHistory: HISTORY_STEPS,
+      selectMessage: MESSAGE_STEPS
+    },
+    (steps, name) => prepareSteps(db, steps, name)
+  );

@@ -31,17 +31,15 @@ export const draftsOf = (senderId, input) => {
   if (others.length === 0) {
     throw new Refusal('invalid_request', 'recipientIds must name a colleague');
   }
-  const addressedTo = ids => ({
-    threadId: threadIdOf([senderId, ...ids]),
+  const audiences = forwardedFromId
+    ? others.map(other => [other])
+    : [others.sort()];
+  return audiences.map((audience, index) => ({
+    id: index === 0 ? id : uuidOf(id + audience[0]),
+    threadId: threadIdOf([senderId, ...audience]),
     senderId,
-    recipientIds: ids
-  });
-  if (!forwardedFromId) {
-    return [{ ...addressedTo(others.sort()), id, body: body.toWellFormed() }];
-  }
-  return others.map((recipientId, index) => ({
-    ...addressedTo([recipientId]),
-    id: index === 0 ? id : uuidOf(id + recipientId),
+    recipientIds: audience,
+    body: forwardedFromId ? undefined : body.toWellFormed(),
     forwardedFromId
   }));
 };
@@ -78,23 +76,20 @@ export const createSender = (services, pages) => {
     );
   };
 
-  const sendDraft = async (draft, socketId) => {
-    const outcome = await batches.add(draft, socketId);
-    if (!outcome) return answerLeftOut(draft);
-    const message = sendersCopy(outcome.message);
-    if (socketId) {
-      [, message.step] = outcome.steps.find(([id]) => id === draft.senderId);
-    }
-    return message;
-  };
+  const sendDraft = (draft, socketId) =>
+    batches.add(draft, socketId).then(outcome => {
+      if (!outcome) return answerLeftOut(draft);
+      const [, step] = outcome.steps.find(([id]) => id === draft.senderId);
+      return sendersCopy(outcome.message, socketId && step);
+    });
 
   return async (senderId, input, socketId) => {
-    const [first, ...rest] = draftsOf(senderId, input);
-    await rate.consume(senderId, 1 + rest.length).catch(refuseRate);
-    const [message] = await Promise.all([
-      sendDraft(first, socketId),
-      ...rest.map(draft => sendDraft(draft))
-    ]);
-    return message;
+    const drafts = draftsOf(senderId, input);
+    await rate.consume(senderId, drafts.length).catch(refuseRate);
+    const first = sendDraft(drafts.shift(), socketId);
+    if (drafts.length > 0) {
+      await Promise.all([first, ...drafts.map(draft => sendDraft(draft))]);
+    }
+    return first;
   };
 };

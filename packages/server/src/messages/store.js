@@ -5,7 +5,7 @@ import { isoTime } from './queries.js';
 import { copies, mailboxes, messages } from './tables.js';
 import { cursorOf, newStamp, versionSteps } from './versions.js';
 import { accounts } from '../accounts/tables.js';
-import { given, prepareSteps } from '../db/steps.js';
+import { given, planForRows, prepareSteps } from '../db/steps.js';
 
 // A leaver's mailbox outlives their account, so that their threads can go on.
 const hasRecipients = sql`(
@@ -19,8 +19,7 @@ const hasRecipients = sql`(
   ) a on true
 )`;
 
-// Look-ups are subqueries with a limit, so that the plan stays one index probe a
-// row, whatever the tables' size when the statement was prepared.
+// Look-ups are subqueries with a limit, so that each is one index probe a row.
 const STEPS = {
   accepted: sql`
     select d.*, original.body as original_body, original.author
@@ -87,7 +86,7 @@ const STEPS = {
  * sender's to forward.
  */
 export const prepareStore = db => {
-  const run = prepareSteps(db, 'store_messages', STEPS);
+  const run = prepareSteps(db, STEPS, 'storeMessages');
 
   return async drafts => {
     const stamp = newStamp();
@@ -95,6 +94,8 @@ export const prepareStore = db => {
       drafts: JSON.stringify(drafts),
       stamp
     });
+    if (stored.length > 0) planForRows(db, stored.at(-1).order);
+
     const draftById = new Map(drafts.map(draft => [draft.id, draft]));
     const outcomes = new Map();
     for (const { id, order, sentAt, author, body } of stored) {
@@ -125,8 +126,9 @@ export const prepareStore = db => {
   };
 };
 
-export const sendersCopy = message => ({
+export const sendersCopy = (message, step) => ({
   ...message,
   read: true,
-  categoryId: SENT_ID
+  categoryId: SENT_ID,
+  step
 });
