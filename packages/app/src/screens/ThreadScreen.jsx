@@ -1,1 +1,11 @@
-export const ThreadScreen = () => null;
+import { Thread, useThreadWith } from './messages/Thread';
+import { Page } from '../components/Panes';
+
+export const ThreadScreen = ({ navigation, route }) => (
+  <Page>
+    <Thread
+      thread={useThreadWith(route.params.recipientIds)}
+      onBack={navigation.goBack}
+    />
+  </Page>
+);

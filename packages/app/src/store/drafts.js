@@ -13,11 +13,17 @@ export const createDrafts = ({ rows, onFailure }) =>
         set({ drafts: { ...keyBy(stored, 'id'), ...get().drafts } });
       }, onFailure),
 
-    write: draft => {
-      const { [draft.id]: _, ...others } = get().drafts;
-      const isEmpty = draft.text === '';
-      set({ drafts: isEmpty ? others : { ...others, [draft.id]: draft } });
-      (isEmpty ? rows.remove(draft.id) : rows.put(draft)).catch(onFailure);
+    write: ({ id, recipientIds }, text) => {
+      const { [id]: _, ...others } = get().drafts;
+      const draft = text !== '' && { id, recipientIds, text };
+      set({ drafts: draft ? { ...others, [id]: draft } : others });
+      (draft ? rows.put(draft) : rows.remove(id)).catch(onFailure);
+    },
+
+    /** Adds a line after whatever is typed already. */
+    append: (thread, text) => {
+      const typed = get().drafts[thread.id]?.text.trimEnd();
+      get().write(thread, typed ? `${typed}\n${text}` : text);
     }
   }));
 

@@ -74,7 +74,7 @@ export const createMailbox = ({ server, cache, events }) =>
       const startAfresh = async () => {
         const page = await server.threads();
         cache.dropHistories();
-        set({ histories: {} });
+        set({ histories: mapValues(get().histories, () => null) });
         await commit(freshMailbox(page));
         events.emit('listsTag', page.listsTag);
         const newestIds = newestThreads(get()).map(thread => thread.id);
@@ -157,6 +157,17 @@ export const createMailbox = ({ server, cache, events }) =>
         });
       };
 
+      const loaded = turns.add(async () => {
+        const stored = await cache.load().catch(console.warn);
+        set({ ...stored, isLoaded: true });
+      });
+
+      const showStored = async id => {
+        await loaded;
+        const history = await cache.historyOf(id);
+        if (!get().histories[id]) show({}, { [id]: history });
+      };
+
       return {
         ...EMPTY_MAILBOX,
         histories: {},
@@ -164,12 +175,6 @@ export const createMailbox = ({ server, cache, events }) =>
         isStalled: false,
         // The thread whose newest message the user is looking at.
         viewedId: null,
-
-        load: () =>
-          turns.add(async () => {
-            const stored = await cache.load().catch(console.warn);
-            set({ ...stored, isLoaded: true });
-          }),
 
         catchUp: () => {
           isBehind = true;
@@ -192,9 +197,7 @@ export const createMailbox = ({ server, cache, events }) =>
         /** Holds a history in `histories` (null if none is stored) until closed. */
         open: id => {
           openIds.push(id);
-          cache.historyOf(id).then(history => {
-            if (!get().histories[id]) show({}, { [id]: history });
-          });
+          showStored(id);
           return () => {
             openIds.splice(openIds.indexOf(id), 1);
             show();

@@ -37,9 +37,8 @@ const wireMailbox = (session, server, events) => {
   const { realtime, storage } = session;
   const cache = openMailboxCache(storage);
   const mailbox = createMailbox({ server, cache, events });
-  const { load, catchUp, receive } = mailbox.getState();
+  const { catchUp, receive } = mailbox.getState();
   const catchUpLater = debounce(catchUp, random(...STALLED_RETRY_MS));
-  load();
   session.onClose(
     realtime.on(MESSAGE_EVENTS.new, receive),
     ...REASONS_TO_CATCH_UP.map(event => realtime.on(event, catchUp)),

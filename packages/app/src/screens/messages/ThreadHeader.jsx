@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ThreadPortrait } from './Marks';
+import { useNameOf, useThreadTitle } from './names';
+import { ActionButton, IconButton, Touchable } from '../../components/Controls';
+import { Dialog } from '../../components/Dialogs';
+import { Body, Caption } from '../../components/Typography';
+import { useCalls } from '../../store/calls';
+import { size, space, themedStyles } from '../../theme';
+import { usePresenceWord } from '../directory/PresencePortrait';
+import { useEmployee } from '../directory/useEmployee';
+
+const Participants = ({ title, recipientIds, onClose }) => {
+  const { t } = useTranslation();
+  const names = recipientIds.map(useNameOf()).sort();
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Body style={useStyles().names}>
+        {[t('messages.you'), ...names].join('\n')}
+      </Body>
+      <ActionButton
+        kind="outlined"
+        label={t('common.close')}
+        onPress={onClose}
+      />
+    </Dialog>
+  );
+};
+
+/** Who the thread is with. A tap shows the colleague, or all of a group. */
+export const ThreadHeader = ({ recipientIds, onBack }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [isListing, setListing] = useState(false);
+  const dial = useCalls(state => state.dial);
+  const colleagueId = recipientIds.length === 1 ? recipientIds[0] : undefined;
+  const colleague = useEmployee(colleagueId);
+  const number = colleague?.extension || colleague?.phones[0];
+  const presence = usePresenceWord(colleagueId);
+  const title = useThreadTitle(recipientIds);
+  const headCount = t('messages.participants', {
+    count: recipientIds.length + 1
+  });
+  const detail = colleagueId ? (presence ?? colleague?.position) : headCount;
+
+  return (
+    <View style={styles.bar}>
+      {onBack && (
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      <Touchable
+        aria-label={[title, detail].filter(Boolean).join(', ')}
+        onPress={() =>
+          colleague
+            ? navigation.navigate('Employee', { id: colleagueId })
+            : setListing(true)
+        }
+        style={styles.party}
+      >
+        <ThreadPortrait recipientIds={recipientIds} />
+        <View style={styles.lines}>
+          <Body weight="bold" numberOfLines={1}>
+            {title}
+          </Body>
+          {detail ? <Caption numberOfLines={1}>{detail}</Caption> : null}
+        </View>
+      </Touchable>
+      {number ? (
+        <IconButton
+          icon="phone"
+          color="accent"
+          label={t('calls.call')}
+          onPress={() => dial(number)}
+        />
+      ) : null}
+      {isListing && (
+        <Participants
+          title={headCount}
+          recipientIds={recipientIds}
+          onClose={() => setListing(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.near,
+    borderBottomWidth: 1,
+    borderColor: colors.divider
+  },
+  party: {
+    flex: 1,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.near,
+    paddingLeft: space.tight
+  },
+  lines: { flex: 1 },
+  names: { lineHeight: 28 }
+}));

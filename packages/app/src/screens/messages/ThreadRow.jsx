@@ -1,0 +1,94 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DeliveryMark, ThreadPortrait } from './Marks';
+import { useNameOf, useOwnId, useThreadTitle } from './names';
+import { ListRow } from '../../components/Rows';
+import { Caption } from '../../components/Typography';
+import { formatListTime, markOf } from '../../rules/messageRows';
+import { useDrafts } from '../../store/drafts';
+import { space, themedStyles } from '../../theme';
+
+const MOST_COUNTED = 99;
+
+/** The row's second line, as `{ lead, text }`: a draft comes before a message. */
+const usePreview = ({ id, recipientIds, message }) => {
+  const { t } = useTranslation();
+  const nameOf = useNameOf();
+  const ownId = useOwnId();
+  const draft = useDrafts(state => state.drafts[id]?.text.trim());
+  if (draft || !message) {
+    return { lead: t('messages.draft'), text: draft, isDraft: true };
+  }
+  const { senderId, body: text } = message;
+  if (senderId === ownId) return { lead: t('messages.you'), text };
+  return { lead: recipientIds.length > 1 ? nameOf(senderId) : null, text };
+};
+
+const UnreadDot = ({ count }) => (
+  <Caption color="onFill" weight="bold" centered style={useStyles().dot}>
+    {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
+  </Caption>
+);
+
+export const ThreadRow = ({ item, selectedId, onOpen }) => {
+  const { t, i18n } = useTranslation();
+  const styles = useStyles();
+  const { id, recipientIds, message, unreadCount } = item;
+  const title = useThreadTitle(recipientIds);
+  const { lead, text, isDraft } = usePreview(item);
+  const prefix = lead ? `${lead}: ` : '';
+  const mark = useOwnId() === message?.senderId && markOf(message);
+  const time = message && formatListTime(message.sentAt, i18n);
+  const isUnread = unreadCount > 0;
+  const facts = [
+    title,
+    isUnread && t('common.unread', { count: unreadCount }),
+    prefix + text,
+    time,
+    mark && t(`messages.marks.${mark}`)
+  ];
+  return (
+    <ListRow
+      aria-label={facts.filter(Boolean).join(', ')}
+      leading={<ThreadPortrait recipientIds={recipientIds} />}
+      title={title}
+      titleProps={{ weight: isUnread ? 'bold' : 'regular' }}
+      selected={id === selectedId}
+      onPress={() => onOpen(recipientIds)}
+      trailing={
+        <View style={styles.side}>
+          <Caption color={isUnread ? 'accent' : 'inkMuted'}>{time}</Caption>
+          <View style={styles.marks}>
+            {mark && <DeliveryMark mark={mark} />}
+            {isUnread && <UnreadDot count={unreadCount} />}
+          </View>
+        </View>
+      }
+    >
+      <Caption numberOfLines={1} color={isUnread ? 'ink' : 'inkMuted'}>
+        <Caption color={isDraft ? 'negative' : 'ink'}>{prefix}</Caption>
+        {text}
+      </Caption>
+    </ListRow>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  side: { alignItems: 'flex-end', gap: 3 },
+  marks: {
+    minHeight: 20,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tight
+  },
+  dot: {
+    minWidth: 20,
+    paddingHorizontal: space.tight,
+    borderRadius: 10,
+    overflow: 'hidden',
+    fontSize: 12,
+    lineHeight: 20,
+    backgroundColor: colors.accent
+  }
+}));
