@@ -99,3 +99,14 @@ test.each([
   await findButton(/^Ольга Петрова, Unseen/);
   expect(unreadCounts()).toEqual([]);
 });
+
+test('a text that the phone cannot store comes back to the composer', async () => {
+  const world = await renderApp();
+  await openOlgasThread(world);
+  await type('Message', 'Spasibo');
+  world.adapters.storage.setItem = () => Promise.reject(new Error('Disk full'));
+  await press('Send');
+
+  expect(await screen.findByText(/That did not work/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Spasibo');
+});

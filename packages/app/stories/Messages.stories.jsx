@@ -3,6 +3,7 @@ import {
   addConversations,
   goOfflineWithUnsent,
   pressing,
+  settle,
   withDilnoza,
   withGroup
 } from './messageScenes';
@@ -31,13 +32,14 @@ const typed = text => world =>
 
 /** A device that must start afresh, and whose first page gets this `answer`. */
 const startingAfresh = answer =>
-  onTab('Messages', ({ server, session }) => {
+  onTab('Messages', async ({ server, session }) => {
+    await settle();
     server.answers['GET /messages/threads'] = answer;
     session.mailbox.setState({ cursor: null });
     session.mailbox.getState().catchUp();
   });
 
-const LAST_MESSAGE = /^Dilnoza Karimova, Assalomu/;
+const GREETING = /^Dilnoza Karimova, Assalomu/;
 
 export const Empty = onTab('Messages');
 export const Loading = startingAfresh(() => new Promise(() => {}));
@@ -54,10 +56,10 @@ export const Group = onTab(
 export const NewThread = onTab('Messages', () => withDilnoza);
 export const Unsent = inThread(goOfflineWithUnsent);
 export const TooLong = inThread(typed('Juda uzun matn. '.repeat(252)));
-export const Menu = { ...inThread(), play: pressing(LAST_MESSAGE) };
+export const Menu = { ...inThread(), play: pressing(GREETING) };
 export const Move = {
   ...inThread(),
-  play: pressing(LAST_MESSAGE, 'messages.move')
+  play: pressing(GREETING, 'messages.move')
 };
 export const TemplatePicker = {
   ...inThread(),

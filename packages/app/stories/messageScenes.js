@@ -9,7 +9,10 @@ const [sardor, ulugbek, gulchehra] = otherStaff;
 
 const hoursAgo = hours => new Date(Date.now() - hours * 3600_000).toISOString();
 
-export const threadWith = (...colleagues) => {
+/** The scripted server answers without timers, so it is done by the next one. */
+export const settle = () => new Promise(resolve => setTimeout(resolve));
+
+const threadWith = (...colleagues) => {
   const recipientIds = colleagues.map(colleague => colleague.id);
   return { id: threadIdOf([aziz.id, ...recipientIds]), recipientIds };
 };
@@ -74,11 +77,8 @@ export const goOfflineWithUnsent = async ({ server, session, runtime }) => {
   server.answers[MESSAGE_EVENTS.send] = () => {
     throw new Refusal('invalid_request', 'Refused', { status: 400 });
   };
-  const refused = new Promise(runtime.notices.subscribe);
   await send(withDilnoza.recipientIds, 'Hisob raqami oʻzgardi.');
-  await refused;
-  // The scripted server answers without timers, so it is done by the next one.
-  await new Promise(resolve => setTimeout(resolve));
+  await settle();
   runtime.notices.getState().dismiss();
   server.setReachable(false);
   await send(withDilnoza.recipientIds, 'Yangisini hozir yozaman.');

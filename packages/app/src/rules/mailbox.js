@@ -1,6 +1,7 @@
 import { INBOX_ID } from '@jarang/shared/messages.js';
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
+import orderBy from 'lodash/orderBy';
 import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
 import truncate from 'lodash/truncate';
@@ -121,8 +122,7 @@ export const unreadCountsOf = ({ unreadCounts, threads, reads }) => {
   return { ...unreadCounts, [INBOX_ID]: Math.max(0, inInbox) };
 };
 
-export const newestThreads = ({ threads }) =>
-  Object.values(threads).sort((a, b) => orderOf(b) - orderOf(a));
+export const newestThreads = ({ threads }) => orderBy(threads, orderOf, 'desc');
 
 /** The part of a mailbox that the device keeps. */
 export const keptMailbox = state => {

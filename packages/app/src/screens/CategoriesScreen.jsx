@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryForm } from './messages/CategoryForm';
+import { NarrowPage } from './messages/NarrowPage';
 import { SYSTEM_WORDS, useNamedCategories } from './messages/names';
 import { IconButton } from '../components/Controls';
 import { ConfirmDialog, Dialog } from '../components/Dialogs';
 import { TitleHeader } from '../components/Headers';
-import { Page } from '../components/Panes';
 import { Portrait } from '../components/Portraits';
 import { ListRow, RowList } from '../components/Rows';
 import { useCategories } from '../store/messageLists';
@@ -48,7 +48,7 @@ export const CategoriesScreen = ({ navigation }) => {
   const [doomed, askToDelete] = useState(null);
   const closeForm = () => openForm(null);
   return (
-    <Page>
+    <NarrowPage>
       <TitleHeader
         title={t('messages.categories.title')}
         onBack={navigation.goBack}
@@ -82,6 +82,6 @@ export const CategoriesScreen = ({ navigation }) => {
           onClose={() => askToDelete(null)}
         />
       )}
-    </Page>
+    </NarrowPage>
   );
 };

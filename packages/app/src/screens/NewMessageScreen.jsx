@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { EmployeePicker } from './directory/EmployeePicker';
+import { NarrowPage } from './messages/NarrowPage';
 import { useNameOf } from './messages/names';
 import { Chip } from '../components/Choices';
 import { ActionButton } from '../components/Controls';
 import { TitleHeader } from '../components/Headers';
-import { Page } from '../components/Panes';
 import { Caption } from '../components/Typography';
 import { useNotices } from '../store/notices';
 import { useOutbox } from '../store/outbox';
@@ -83,7 +83,7 @@ export const NewMessageScreen = ({ navigation, route }) => {
   };
 
   return (
-    <Page>
+    <NarrowPage>
       <TitleHeader
         title={t(forwarded ? 'messages.forward' : 'messages.new')}
         subtitle={forwarded?.body}
@@ -105,7 +105,7 @@ export const NewMessageScreen = ({ navigation, route }) => {
           onPress={forwarded ? sendCopies : write}
         />
       </View>
-    </Page>
+    </NarrowPage>
   );
 };
 

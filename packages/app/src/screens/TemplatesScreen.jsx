@@ -1,22 +1,46 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TemplateList } from './messages/TemplateList';
-import { IconButton } from '../components/Controls';
+import { ActionButton, IconButton } from '../components/Controls';
 import { TitleHeader } from '../components/Headers';
-import { Page } from '../components/Panes';
+import { Column, Page, SplitPanes } from '../components/Panes';
+import { Body, Title } from '../components/Typography';
 import { useTemplates } from '../store/messageLists';
+import { useIsWide } from '../theme';
+
+const TemplateDetails = ({ template, onEdit }) => {
+  const { t } = useTranslation();
+  return (
+    <Column>
+      <Title>{template.title}</Title>
+      <Body>{template.body}</Body>
+      <ActionButton
+        kind="outlined"
+        icon="edit-2"
+        label={t('common.edit')}
+        onPress={() => onEdit(template)}
+      />
+    </Column>
+  );
+};
 
 export const TemplatesScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const hasTemplates = useTemplates(state => state.items.length > 0);
+  const isWide = useIsWide();
+  const [picked, pick] = useState(null);
+  const shown = useTemplates(
+    ({ items }) => items.find(({ id }) => id === picked?.id) ?? items[0]
+  );
   const edit = template => navigation.navigate('TemplateEditor', { template });
-  return (
-    <Page>
+
+  const list = (
+    <>
       <TitleHeader
         title={t('messages.templates.title')}
         onBack={navigation.goBack}
       >
-        {hasTemplates && (
+        {shown && (
           <IconButton
             icon="plus"
             color="accent"
@@ -25,7 +49,23 @@ export const TemplatesScreen = ({ navigation }) => {
           />
         )}
       </TitleHeader>
-      <TemplateList onPick={edit} onNew={edit} />
+      <TemplateList
+        selectedId={isWide && shown?.id}
+        onPick={isWide ? pick : edit}
+        onNew={edit}
+      />
+    </>
+  );
+  return (
+    <Page>
+      {shown ? (
+        <SplitPanes
+          list={list}
+          detail={<TemplateDetails template={shown} onEdit={edit} />}
+        />
+      ) : (
+        list
+      )}
     </Page>
   );
 };

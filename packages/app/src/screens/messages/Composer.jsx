@@ -9,7 +9,6 @@ import { IconButton } from '../../components/Controls';
 import { BareInput } from '../../components/Fields';
 import { Caption } from '../../components/Typography';
 import { useDrafts } from '../../store/drafts';
-import { useNotices } from '../../store/notices';
 import { useOutbox } from '../../store/outbox';
 import { size, space, themedStyles } from '../../theme';
 
@@ -41,18 +40,13 @@ export const Composer = ({ thread }) => {
   const text = useDrafts(state => state.drafts[thread.id]?.text ?? '');
   const write = useDrafts(state => state.write);
   const append = useDrafts(state => state.append);
+  const handOver = useDrafts(state => state.handOver);
   const send = useOutbox(state => state.send);
-  const showFailure = useNotices(state => state.showFailure);
   const body = text.replaceAll('\0', '').trimEnd();
   const canSend = body !== '' && body.length <= MAX_MESSAGE_LENGTH;
 
   const onSend = () => {
-    if (!canSend) return;
-    send(thread.recipientIds, body).catch(error => {
-      append(thread, body);
-      showFailure(error);
-    });
-    write(thread, '');
+    if (canSend) handOver(thread, () => send(thread.recipientIds, body));
   };
 
   const insert = template => {

@@ -39,7 +39,7 @@ export const FirstPageState = ({ status, retry }) => {
 };
 
 /** At the old end of a list, where the next page will go. */
-export const NextPageState = ({ status, retry }) => {
+export const NextPageState = ({ status, hasMore, retry }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -53,7 +53,7 @@ export const NextPageState = ({ status, retry }) => {
       {status === 'offline' && (
         <Caption centered>{t('messages.earlierOffline')}</Caption>
       )}
-      {status === 'failed' && (
+      {hasMore && ['idle', 'failed'].includes(status) && (
         <ActionButton
           kind="plain"
           label={t('messages.loadOlder')}

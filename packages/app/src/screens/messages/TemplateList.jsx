@@ -6,10 +6,11 @@ import { Caption } from '../../components/Typography';
 import { useAccount } from '../../store/account';
 import { useTemplates } from '../../store/messageLists';
 
-const TemplateRow = ({ item, onPick }) => (
+const TemplateRow = ({ item, selectedId, onPick }) => (
   <ListRow
     aria-label={`${item.title}, ${item.body}`}
     title={item.title}
+    selected={item.id === selectedId}
     onPress={() => onPick(item)}
   >
     <Caption numberOfLines={2}>{item.body}</Caption>
@@ -33,11 +34,11 @@ const NoTemplates = ({ onNew }) => {
   );
 };
 
-export const TemplateList = ({ onPick, onNew, ...props }) => (
+export const TemplateList = ({ selectedId, onPick, onNew, ...props }) => (
   <RowList
     items={useTemplates(state => state.items)}
     Row={TemplateRow}
-    rowProps={{ onPick }}
+    rowProps={{ selectedId, onPick }}
     empty={<NoTemplates onNew={onNew} />}
     {...props}
   />

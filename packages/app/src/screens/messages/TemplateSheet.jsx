@@ -8,6 +8,8 @@ import { Sheet } from '../../components/Sheets';
 import { useTemplates } from '../../store/messageLists';
 import { space } from '../../theme';
 
+const renderScroller = props => <BottomSheetScrollView {...props} />;
+
 export const TemplateSheet = ({ onPick, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -19,7 +21,7 @@ export const TemplateSheet = ({ onPick, onClose }) => {
   return (
     <Sheet title={t('messages.templates.title')} height="65%" onClose={onClose}>
       <TemplateList
-        renderScrollComponent={BottomSheetScrollView}
+        renderScrollComponent={renderScroller}
         onPick={onPick}
         onNew={() => leaveFor('TemplateEditor')}
       />

@@ -31,5 +31,10 @@ export const useOnDemand = (fetchPage, { hasMore, isWanted }) => {
   let status = isLoading ? 'loading' : 'idle';
   if (hasMore && !isConnected) status = 'offline';
   else if (hasMore && hasFailed) status = 'failed';
-  return { status, load, retry: () => setState({ round, isAsked: true }) };
+  return {
+    status,
+    hasMore,
+    load,
+    retry: () => setState({ round, isAsked: true })
+  };
 };
