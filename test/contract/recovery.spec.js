@@ -61,6 +61,9 @@ test.describe('by the clock', () => {
     await aziz.page.clock.fastForward(48_000);
     await expect.poll(sent, BRISKLY).toBe(before + 1);
     await aziz.page.clock.fastForward(9000);
+    await aziz.expectLine({ state: 'connecting' });
+    await expect.poll(sent, BRISKLY).toBe(before + 2);
+    await aziz.page.clock.fastForward(9000);
     await aziz.expectLine({ state: 'offline', reason: 'pbx_unreachable' });
     comeBack();
     await aziz.page.clock.fastForward(5000);
@@ -122,6 +125,18 @@ test('hang-ups that a dead socket swallowed are sent on the next', async ({
   await aziz.do('checkConnection', { hasNetworkChanged: true });
   await dilnoza.expectCall(talking, { endReason: 'remote' });
   await olga.expectCall(ringing, { endReason: 'remote' });
+});
+
+test('a new SIP secret waits for the end of the call', async ({
+  aziz,
+  dilnoza
+}) => {
+  const id = await connect(aziz, dilnoza);
+  await aziz.do('register', { ...aziz.account, secret: 'not on the PBX yet' });
+  await aziz.do('hold', id, true);
+  await dilnoza.do('hangup', id);
+  await aziz.expectCall(id, { endReason: 'remote' });
+  await aziz.expectLine({ state: 'failed', reason: 'secret_rejected' });
 });
 
 test.describe('a call for a sleeping phone', () => {

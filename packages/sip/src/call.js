@@ -1,11 +1,11 @@
 import { SessionState } from 'sip.js/lib/api/session-state.js';
 import { SignalingState } from 'sip.js/lib/core/session/session.js';
 
-import { assertedParty } from './addresses.js';
 import { createDtmf } from './dtmf.js';
 import { reasonForStatus, wasAnsweredElsewhere } from './endReasons.js';
 import { createHolding } from './holding.js';
 import { createMedia } from './media.js';
+import { followParty } from './party.js';
 import { createQualityMeter } from './quality.js';
 import { createRecovery } from './recovery.js';
 import { createReinvite } from './reinvite.js';
@@ -56,18 +56,7 @@ export const createCall = ({
     forget(wasAnsweredElsewhere(request) ? 'answered_elsewhere' : 'remote');
   };
 
-  const noteParty = message => {
-    const party = assertedParty(message);
-    const isSame = party?.remoteNumber === record.describe().remoteNumber;
-    if (party && (party.remoteName || !isSame)) record.update(party);
-  };
-
-  // The number stays as dialled: a trunk's way to write it may not redial.
-  const noteCalledName = ({ message }) => {
-    const remoteName = assertedParty(message)?.remoteName;
-    if (remoteName) record.update({ remoteName });
-  };
-
+  const party = followParty(record);
   const sound = createSound({
     platform,
     onMicrophoneFault: () => end('microphone')
@@ -92,7 +81,7 @@ export const createCall = ({
   session.data = { handler: media.handler };
   session.delegate = {
     onRefer,
-    onInvite: noteParty,
+    onInvite: party.noteChange,
     onCancel: onRemoteEnd,
     onBye: bye => {
       bye.accept();
@@ -113,7 +102,7 @@ export const createCall = ({
   });
 
   const onProgress = ({ message }) => {
-    noteCalledName({ message });
+    party.noteName(message);
     record.update({ state: 'ringing' });
     if (!message.body) return;
     // Without early media our own ringback plays, and the call goes on.
@@ -125,7 +114,7 @@ export const createCall = ({
 
   const requestDelegate = {
     onProgress,
-    onAccept: noteCalledName,
+    onAccept: ({ message }) => party.noteName(message),
     onRedirect: () => end('unavailable'),
     onReject: ({ message }) => end(reasonForStatus(message.statusCode))
   };

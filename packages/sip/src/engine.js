@@ -14,6 +14,7 @@ import { createSwitchboard } from './switchboard.js';
 export const createEngine = platform => {
   const { on, emit } = createEmitter();
   let account = null;
+  let nextAccount = null;
   let line = null;
 
   const openPeer = () =>
@@ -50,6 +51,7 @@ export const createEngine = platform => {
       return switchboard.dial({ id, remoteNumber }, legOn(inviter));
     }
   });
+  const isInCall = () => switchboard.all().length > 0;
   const hasCall = test => switchboard.all().some(it => test(it.describe()));
 
   const takeOver = (invitation, party) => {
@@ -83,28 +85,28 @@ export const createEngine = platform => {
   const unregister = async () => {
     const closing = line;
     line = null;
+    nextAccount = null;
     spare.discard();
     switchboard.all().forEach(call => call.end('local'));
     await closing?.close();
   };
 
+  const register = details => {
+    nextAccount = details;
+    // A changed secret must not cut a call off.
+    if (isInCall()) return;
+    unregister();
+    account = details;
+    line = openLine({ account, platform, emit, onInvite, isInCall });
+    line.on('lost', spare.discard);
+  };
+  on('callState', () => nextAccount && register(nextAccount));
+
   return {
     ...switchboard.controls,
     on,
+    register,
     unregister,
-
-    register: details => {
-      unregister();
-      account = details;
-      line = openLine({
-        account,
-        platform,
-        emit,
-        onInvite,
-        isInCall: () => switchboard.all().length > 0
-      });
-      line.on('lost', spare.discard);
-    },
 
     checkConnection: ({ hasNetworkChanged = false } = {}) => {
       // An unanswered call dies with its socket, so that one is tested first.

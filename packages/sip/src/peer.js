@@ -11,6 +11,12 @@ export const createPeer = ({ platform, iceServers }) => {
   let firstOffer = null;
   let remoteSdp = null;
 
+  // A phone can silence or tap the receiver's track only after this event.
+  let remoteTrack = null;
+  connection.addEventListener('track', ({ track }) => {
+    if (track.kind === 'audio') remoteTrack ??= track;
+  });
+
   const describeLocally = async description => {
     const gathered =
       !connection.localDescription &&
@@ -61,7 +67,7 @@ export const createPeer = ({ platform, iceServers }) => {
       remoteSdp !== null && fingerprintOf(sdp) !== fingerprintOf(remoteSdp),
 
     send: track => audio.sender.replaceTrack(track),
-    remoteTrack: () => audio.receiver.track,
+    remoteTrack: () => remoteTrack,
 
     /** Null on phones, and where RFC 4733 was not agreed. */
     dtmfSender: () =>

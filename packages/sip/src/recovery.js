@@ -71,5 +71,13 @@ export const createRecovery = ({ record, media, line, reconnect, end }) => {
   ];
   record.on('ended', () => stops.forEach(stop => stop()));
 
-  return { onConnected: attempt };
+  return {
+    /** A call that lost its socket while it rang gets its full time now. */
+    onConnected: () => {
+      if (!deadline) return;
+      stopTimers();
+      begin();
+      attempt();
+    }
+  };
 };

@@ -55,7 +55,7 @@ export const createSound = ({ platform, onMicrophoneFault }) => {
     play: track => {
       if (isClosed || track === tracks.remote) return;
       stopPlaying?.();
-      stopPlaying = platform.play(track);
+      stopPlaying = track && platform.play(track);
       setTrack('remote', track);
     },
 

@@ -102,7 +102,11 @@ export const createSwitchboard = ({ emit, isRegistered, placeCall }) => {
     const before = old.describe();
     const call = dial(details, createLeg);
     inherit(call, before);
-    call.on('ended', () => Promise.resolve().then(() => returnTo(old, before)));
+    call.on('ended', async () => {
+      // The app hears of this end before it hears of the return.
+      await Promise.resolve();
+      if (isIn(old, 'held')) await returnTo(old, before);
+    });
     return call;
   };
 

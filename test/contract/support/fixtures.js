@@ -9,7 +9,7 @@ import { test as base, expect } from '../../support/fixtures.js';
 
 export { expect };
 
-const SECRETS = { 2040: 'anor', 2045: 'behi', 2042: 'gilos' };
+export const SECRETS = { 2040: 'anor', 2045: 'behi', 2042: 'gilos' };
 
 export const test = base.extend({
   // sip or scripted
@@ -54,7 +54,7 @@ export const test = base.extend({
         await page.evaluate(secrets => (window.secrets = secrets), SECRETS);
       }
       const phone = await addPhone(page, kind, extension);
-      await phone.do('register', {
+      const account = {
         host: '127.0.0.1',
         port: pbx.port,
         transport: 'ws',
@@ -66,9 +66,10 @@ export const test = base.extend({
         displayName: `Phone ${extension}`,
         deviceId: randomUUID(),
         ...details
-      });
+      };
+      await phone.do('register', account);
       if (!details) await phone.expectLine({ state: 'registered' });
-      return phone;
+      return { ...phone, account };
     });
   },
 

@@ -2,7 +2,8 @@
  * The call engine interface. An entry point hands an engine in.
  *
  * register(details)   Registers and stays registered. `details` are the login
- *                     reply's `sip`, with `displayName` and `deviceId`.
+ *                     reply's `sip`, with `displayName` and `deviceId`. New
+ *                     details wait for the end of the calls in progress.
  * unregister()        Ends every call and leaves the PBX.
  * checkConnection({ hasNetworkChanged })
  *                     Tests the connection, and registers if that is overdue.
