@@ -91,7 +91,7 @@ test('different names stay apart', async () => {
   const rows = pairs(`Salim > Salom, Hasan > Husan, Anvar > Asror,
     Aripov > Oʻrinov, Tara > Toʻra, Umida > Amida, Nodir > Nosir,
     Shodiyev > Sodiqov, Malika > Madina, Gulnoza > Gulnora, Karim > Harim,
-    Erkin > Yorqin, Odil > Otil, Gani > Hani`);
+    Erkin > Yorqin, Odil > Otil, Gani > Hani, Elena > Elina`);
   expect(await keep(bothWays(rows), true)).toEqual([]);
 });
 
@@ -99,6 +99,11 @@ test('exact spellings come first, and departments last', async () => {
   const best = ['Олим', 'Olim', 'Olimov', 'Alim', 'Alimov', 'Anvar'];
   const stored = [{ fullName: 'Anvar', position: 'Olim' }, ...best.slice(0, 5)];
   expect(await namesFound(stored, 'олим')).toEqual(best);
+});
+
+test('a surname comes before a patronymic', async () => {
+  const best = ['Каримов Vali', 'Karimzoda Olim', 'Aliyev Aziz Karimovich'];
+  expect(await namesFound(best, 'kari')).toEqual(best);
 });
 
 const STAFF = [

@@ -30,7 +30,7 @@ const ALIKE = [
   [['iy', 'y'], { after: CONSONANT }], // Yuriy, Yury
   [['yo', 'ye']], // ё without its dots
   [['yo', 'e'], { after: '.', before: '.' }],
-  [['e', 'i'], { after: CONSONANT, before: `${CONSONANT}.` }], // Temur, Timur
+  [['e', 'i'], { after: CONSONANT, before: `${CONSONANT}(u|..)` }], // Temur, Timur
   [['a', 'e'], { after: '.', before: `[yi]${CONSONANT}` }], // Zaynab, Zeynab
   [['a', 'e'], { after: '.m', before: '[dt]' }], // Ahmad, Ahmed
   [['d', 't'], { after: '...', before: 'ov|o?$' }], // Murod, Murat

@@ -9,10 +9,11 @@ import { findVariants } from './variants';
 const NAME = 'N';
 const DETAIL = 'D';
 const ENDINGS = [' c', ' l'];
-// Any variant of a name comes before a department or position.
+// Any variant of a name comes before a patronymic, department or position.
 const DETAIL_COST = 20;
 const MAX_WORDS = 12;
 
+const PATRONYMIC = /(vich|vna|вич|вна)$/i;
 const HYPHENS = /[-\u2010-\u2015]/g;
 
 const endingOf = word => ENDINGS[isCyrillic(word) ? 0 : 1];
@@ -33,9 +34,14 @@ const keyMaker = field =>
 const indexWords = (items, describe) => {
   const nameKeys = keyMaker(NAME);
   const detailKeys = keyMaker(DETAIL);
+  const laterNameKeys = remember(part =>
+    (PATRONYMIC.test(part) ? detailKeys : nameKeys)(part)
+  );
   return buildKeyIndex(items, (row, add) => {
     const { name, details, extensions } = describe(items[row]);
-    name.split(' ').forEach(part => nameKeys(part).forEach(add));
+    name.split(' ').forEach((part, at) => {
+      (at === 0 ? nameKeys : laterNameKeys)(part).forEach(add);
+    });
     details.forEach(detail => detailKeys(detail).forEach(add));
     extensions.forEach(extension =>
       add(NAME + extension + endingOf(extension))
