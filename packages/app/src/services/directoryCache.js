@@ -36,6 +36,8 @@ export const openDirectoryCache = storage => {
   const writeChunks = async ({ changes, full }) => {
     const { kept, loose } = full ? { kept: [], loose: [] } : takeOut(changes);
     changes.forEach(row => row && loose.push(row));
+    // A head that could not be read may name the numbers about to be used.
+    if (chunks.length === 0) await storage.remove(HEAD);
     let number = Math.max(0, ...chunks.map(old => old.number));
     for (const rows of chunk(loose, ROWS_PER_CHUNK)) {
       await storage.set(CHUNKS + ++number, rows);

@@ -19,6 +19,7 @@ export const wireDirectory = (session, { notices }) => {
   });
   const { load, refresh } = directory.getState();
   load();
+  refresh();
   bookmarks.getState().load();
   session.onClose(
     realtime.on('connect', refresh),
