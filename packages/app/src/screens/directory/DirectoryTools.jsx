@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.gutter,
     paddingRight: space.near
   },
-  chip: { flexShrink: 1, minWidth: 2 * size.touch },
+  chip: { flexShrink: 1, minWidth: 2 * size.touch, maxWidth: '50%' },
   refresh: { marginLeft: 'auto' },
   unseen: { opacity: 0 },
   updated: { paddingHorizontal: space.gutter, paddingBottom: space.tight }

@@ -6,13 +6,14 @@ import { NumberRow } from './NumberRow';
 import { PresencePortrait, usePresenceWord } from './PresencePortrait';
 import { useEmployee } from './useEmployee';
 import { ControlKey } from '../../components/Keys';
-import { EmptyState } from '../../components/Notices';
+import { EmptyState, LoadingState } from '../../components/Notices';
 import { Column } from '../../components/Panes';
 import { Body, Caption, Title } from '../../components/Typography';
 import { numbersOfEmployee } from '../../rules/callerName';
 import { useAccount } from '../../store/account';
 import { useBookmarks } from '../../store/bookmarks';
 import { useCalls } from '../../store/calls';
+import { useDirectory } from '../../store/directory';
 import { space } from '../../theme';
 
 const Identity = ({ id, fullName, position, department, hasAccount }) => {
@@ -51,7 +52,6 @@ const Actions = ({ employee }) => {
       {number && (
         <ControlKey
           icon="phone"
-          color="positive"
           label={t('calls.call')}
           onPress={() => dial(number)}
         />
@@ -76,6 +76,8 @@ const Actions = ({ employee }) => {
 export const EmployeeDetails = ({ id }) => {
   const { t } = useTranslation();
   const employee = useEmployee(id);
+  const isLoading = useDirectory(state => state.status === 'loading');
+  if (!employee && isLoading) return <LoadingState />;
   if (!employee)
     return <EmptyState icon="user-x" title={t('directory.gone')} />;
 

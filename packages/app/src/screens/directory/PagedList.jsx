@@ -1,5 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { RowList } from '../../components/Rows';
 
@@ -26,6 +27,7 @@ export const PagedList = ({ items, subject, inSheet = false, ...props }) => {
       ref={list}
       renderScrollComponent={inSheet ? SheetScroller : undefined}
       items={useMemo(() => items.slice(0, count), [items, count])}
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       onEndReachedThreshold={5}
       onEndReached={() =>
         count < items.length && setGrown({ subject, count: count + PAGE_ROWS })
