@@ -9,7 +9,7 @@ const createScriptedAudio = () => {
   const select = currentId =>
     events.emit('routes', { routes: kinds.map(routeOf), currentId });
   return {
-    ...events,
+    on: events.on,
     start: () => select(kinds[0]),
     stop: () => {},
     select,
@@ -23,5 +23,7 @@ const createScriptedAudio = () => {
 export const scriptTelephony = ({ adapters }) =>
   Object.assign(adapters, {
     battery: { isRestricted: async () => false, openSettings: () => {} },
-    callAudio: createScriptedAudio()
+    callAudio: createScriptedAudio(),
+    coverPreview: async () => {},
+    openSystemPhone: () => ({ show: () => {}, close: () => {} })
   });

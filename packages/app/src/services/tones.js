@@ -1,18 +1,6 @@
-import { createAudioPlayer } from 'expo-audio';
+import { callAudio } from './telephony/callAudio';
 
-import { toneFiles } from './toneFiles';
-
-export const createTones = () => {
-  let player = null;
-  return {
-    /** Replaces whatever sounds now; null is silence. */
-    play: name => {
-      player?.pause();
-      player?.remove();
-      player = name && createAudioPlayer(toneFiles[name].file);
-      if (!player) return;
-      player.loop = toneFiles[name].loop;
-      player.play();
-    }
-  };
-};
+export const createTones = () => ({
+  /** Replaces whatever sounds now; null is silence. The system phone rings. */
+  play: name => callAudio.playTone(name === 'ringtone' ? null : name)
+});
