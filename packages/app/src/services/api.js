@@ -2,7 +2,10 @@ import { Refusal } from '@jarang/shared/errors.js';
 import axios from 'axios';
 
 const TIMEOUT_MS = 10_000;
-const CERTIFICATE_FAULT = /certif|trust anchor|SSL|TLS|сертификат/i;
+// iOS words its reason in the app's language, or in English for Uzbek. Whole
+// words only, because Android quotes hosts, such as ssl.example.uz.
+const CERTIFICATE_FAULT =
+  /(^|\s)(certificat(e|ion)|chain validation|SSL|TLS|сертификат[а-я]*)[.:,]?(\s|$)/i;
 
 const refusalFor = ({ response, request }) => {
   const told = response?.data?.error;
