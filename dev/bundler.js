@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { cpSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
@@ -6,10 +7,16 @@ import { PORTS } from './ports.js';
 
 /** Starts Expo on the dev entry point, and resolves once it listens. */
 export const startBundler = onExit => {
+  // Expo serves a public folder only from its own project.
+  cpSync(
+    new URL('../packages/app/public', import.meta.url),
+    new URL('public', import.meta.url),
+    { recursive: true }
+  );
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   const bundler = spawn(
     process.execPath,
-    [expo, 'start', '--localhost', '--port', PORTS.app],
+    [expo, 'start', '--dev-client', '--localhost', '--port', PORTS.app],
     {
       cwd: fileURLToPath(new URL('.', import.meta.url)),
       stdio: ['ignore', 'pipe', 'inherit'],

@@ -6,6 +6,8 @@ import {
   nativeMethodsOf
 } from '../support/librarySource.js';
 
+const INHERITED = ['addListener', 'removeListeners', 'getConstants'];
+
 /**
  * Stands in for a native module, under its library's real JavaScript. It has
  * only the methods and events that the installed source has on this platform.
@@ -15,7 +17,7 @@ export const standInFor = name => {
   const library = NATIVE_MODULES[name];
   const methods = nativeMethodsOf(library, Platform.OS);
   NativeModules[name] = Object.fromEntries(
-    ['addListener', 'removeListeners', ...methods].map(key => [key, jest.fn()])
+    [...INHERITED, ...methods].map(key => [key, jest.fn()])
   );
   return {
     ...NativeModules[name],

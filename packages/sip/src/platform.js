@@ -1,9 +1,13 @@
 import { mediaDevices, RTCPeerConnection } from '@livekit/react-native-webrtc';
 
+import { tap } from './audioTap.js';
+
 export const platform = {
   openSocket: url => new WebSocket(url, 'sip'),
 
-  createPeerConnection: configuration => new RTCPeerConnection(configuration),
+  // A copy, because the library rewrites the ICE servers that it is given.
+  createPeerConnection: configuration =>
+    new RTCPeerConnection(structuredClone(configuration)),
 
   openMicrophone: () => mediaDevices.getUserMedia({ audio: true }),
 
@@ -11,5 +15,10 @@ export const platform = {
   closeMicrophone: stream => stream.release(),
 
   // The native audio device plays every remote track by itself.
-  play: () => () => {}
+  play: () => () => {},
+
+  // The system routes the audio.
+  setAudioOutput: () => {},
+
+  tap
 };

@@ -4,15 +4,16 @@ import NetInfo from '@react-native-community/netinfo';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const network = {
-  /** Calls `listener(isConnected)` at once, and on every change of network. */
+  /** Calls `listener(isConnected, hasChanged)` at once, and on every change. */
   subscribe: listener => {
     let known = null;
     return NetInfo.addEventListener(({ type, details }) => {
       // NetInfo also tells of a signal's strength, which changes no route.
       const current = `${type} ${details?.ipAddress}`;
       if (current === known) return;
+      const hasChanged = known !== null;
       known = current;
-      listener(type !== 'none');
+      listener(type !== 'none', hasChanged);
     });
   }
 };

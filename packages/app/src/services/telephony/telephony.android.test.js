@@ -1,4 +1,4 @@
-import { requireNativeModule } from 'expo';
+import capture from 'expo-screen-capture/build/ExpoScreenCapture';
 import { AppRegistry } from 'react-native';
 
 import { standInFor } from '../../../../../test/native/nativeModules';
@@ -11,7 +11,6 @@ const ACTION_PRESS = 2;
 
 const audio = standInFor('InCallManager');
 const notifee = standInFor('NotifeeApiModule');
-const capture = requireNativeModule('ExpoScreenCapture');
 
 const tasks = {};
 jest
@@ -31,6 +30,7 @@ notifee.stopForegroundService.mockImplementation(async () => {
   tray.delete('line');
 });
 notifee.createChannel.mockResolvedValue();
+notifee.getConstants.mockReturnValue({ ANDROID_API_LEVEL: 36 });
 
 const serviceTypes = () => tray.get('line')?.android.foregroundServiceTypes;
 

@@ -1,5 +1,5 @@
-import { requireNativeModule } from 'expo';
 import { createAudioPlayer } from 'expo-audio';
+import capture from 'expo-screen-capture/build/ExpoScreenCapture';
 
 import { standInFor } from '../../../../../test/native/nativeModules';
 import { launchPhone, settle } from '../../../../../test/native/systemPhone';
@@ -16,7 +16,6 @@ const audio = standInFor('InCallManager');
 const callKit = standInFor('RNCallKeep');
 const webRtc = standInFor('WebRTCModule');
 standInFor('LivekitReactNativeModule');
-const capture = requireNativeModule('ExpoScreenCapture');
 
 const send = (event, payload) => {
   callKit.emit(`RNCallKeep${event}`, payload);
@@ -55,9 +54,8 @@ afterEach(() => send('DidDeactivateAudioSession'));
 describe('CallKit', () => {
   test('rings alone, and its keys work the call', async () => {
     const phone = await launchPhone();
-    const sendDtmf = jest.spyOn(phone.adapters.callEngine, 'sendDtmf');
     await send('DidActivateAudioSession');
-    const id = await phone.ring();
+    await phone.ring();
     const callUUID = ringingUuid();
     expect(callKit.displayIncomingCall.mock.calls).toEqual([
       expect.arrayContaining(['2045', expect.stringContaining('Dilnoza')])
@@ -69,7 +67,7 @@ describe('CallKit', () => {
     await send('DidPerformSetMutedCallAction', { callUUID, muted: true });
     await send('DidPerformDTMFAction', { callUUID, digits: '5' });
     expect(phone.calls()).toMatchObject([{ state: 'active', muted: true }]);
-    expect(sendDtmf).toHaveBeenCalledWith(id, '5');
+    expect(phone.exchange.tonesHeardBy('2045')).toBe('5');
 
     await send('PerformEndCallAction', { callUUID });
     expect(phone.calls()).toEqual([]);
