@@ -89,6 +89,29 @@ test('sends a service code escaped and shows it as dialled, prepared or not', as
   await expect.poll(() => openMicrophones(aziz.page)).toBe(0);
 });
 
+test('makes its offer again if the browser hid its addresses from the prepared one', async ({
+  aziz,
+  pbx
+}) => {
+  // As browsers do that ask for the microphone each time.
+  await aziz.page.evaluate(() => {
+    window.RTCPeerConnection = class extends RTCPeerConnection {
+      isHiding = window.microphones.length === 0;
+      get localDescription() {
+        const description = super.localDescription;
+        return description && this.isHiding
+          ? { sdp: description.sdp.replace(/\S+( \d+ typ)/g, 'a.local$1') }
+          : description;
+      }
+    };
+  });
+  await aziz.do('prepareCall');
+  await aziz.do('call', '9999');
+  const { body } = await pbx.expectFrom(aziz, isInvite);
+  expect(body).toContain('typ host');
+  expect(body).not.toContain('.local');
+});
+
 test.describe('early media', () => {
   /** Turns the announcer's answer into a 183, so that its tone comes early. */
   const announce = async ({ pbx, announcer, caller, id }) => {

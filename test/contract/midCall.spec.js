@@ -139,6 +139,23 @@ test('keeps the call when a transfer is refused, and hangs up itself when one is
   expect(headerOf(bye, 'Call-ID')).toBe(id);
 });
 
+test('carries on with another microphone and loudspeaker', async ({
+  aziz,
+  dilnoza
+}) => {
+  await connect(aziz, dilnoza);
+  const { deviceId } = await aziz.page.evaluate(async () => {
+    const [headset] = window.microphones;
+    headset.stop();
+    headset.dispatchEvent(new Event('ended'));
+    const devices = await navigator.mediaDevices.enumerateDevices();
+    return devices.findLast(it => it.kind === 'audiooutput').toJSON();
+  });
+  await aziz.do('setAudioOutput', deviceId);
+  expect(await aziz.page.evaluate('[...players][0].sinkId')).toBe(deviceId);
+  await expectConversation(aziz, dilnoza);
+});
+
 test.describe('keys pressed quickly arrive exactly', () => {
   const press = async (phone, id) => {
     for (const key of '1123#') await phone.do('sendDtmf', id, key);

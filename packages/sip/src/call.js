@@ -59,7 +59,9 @@ export const createCall = ({
   const party = followParty(record);
   const sound = createSound({
     platform,
-    onMicrophoneFault: () => end('microphone')
+    onMicrophoneFault: () => end('microphone'),
+    // With no other microphone, the fault above ends the call.
+    onUnplugged: () => media.reopenMicrophone().catch(() => {})
   });
   const media = createMedia({
     firstPeer,

@@ -88,7 +88,8 @@ export const createMedia = ({ firstPeer, openPeer, sound, isOffered }) => {
   const answer = async sdp => {
     const source = peer.isStrangerTo(sdp) ? keep(openPeer()) : peer;
     try {
-      sound.microphone();
+      // First, or some browsers would hide their addresses.
+      await sound.microphone();
       const local = await source.answer(sdp);
       await connect(source);
       isHoldAgreed = sound.isHeld();
@@ -115,6 +116,9 @@ export const createMedia = ({ firstPeer, openPeer, sound, isOffered }) => {
     /** For a re-INVITE. `isFresh` offers a new connection beside the old one. */
     offer: ({ isHeld, isFresh }) =>
       inTurn(() => offerFrom(isFresh ? keep(openPeer()) : peer, isHeld)),
+
+    reopenMicrophone: () =>
+      inTurn(async () => peer.send(await sound.microphone())),
 
     playEarly: sdp =>
       inTurn(async () => {

@@ -1,4 +1,7 @@
-import { SessionState } from 'sip.js/lib/core/session/session.js';
+import {
+  SessionState,
+  SignalingState
+} from 'sip.js/lib/core/session/session.js';
 
 import { SDP } from './sdp.js';
 import { finalResponse, pause } from './waiting.js';
@@ -22,9 +25,12 @@ export const createReinvite = ({ session, record, media, end }) => {
       ? 2100 + Math.random() * 1900
       : Math.random() * 2000;
 
+  const isIdle = ({ sessionState, signalingState }) =>
+    sessionState === SessionState.Confirmed &&
+    signalingState === SignalingState.Stable;
+
   // The dialog throws while the other side's INVITE still lacks its ACK.
   const send = ({ sdp }) =>
-    session.dialog.sessionState === SessionState.Confirmed &&
     finalResponse(delegate =>
       session.dialog.invite(delegate, {
         extraHeaders: [
@@ -34,19 +40,25 @@ export const createReinvite = ({ session, record, media, end }) => {
       })
     ).catch(() => null);
 
+  const offerOnce = async wishes => {
+    const offer = await media.offer(wishes);
+    try {
+      const response = await send(offer);
+      if (response?.statusCode < 300) await offer.settle(response.body);
+      return response;
+    } finally {
+      offer.withdraw();
+    }
+  };
+
   const exchange = async wishes => {
     for (let tries = 0; tries < BUSY_DIALOG.tries; tries += 1) {
-      const offer = await media.offer(wishes);
-      try {
-        const response = await send(offer);
-        if (response?.statusCode < 300) await offer.settle(response.body);
-        if (response) return response;
-      } finally {
-        offer.withdraw();
-      }
+      if (record.describe().state === 'ended') break;
+      const response = isIdle(session.dialog) && (await offerOnce(wishes));
+      if (response) return response;
       await pause(BUSY_DIALOG.waitMs);
     }
-    throw new Error('The dialog stayed busy');
+    throw new Error('The dialog takes no offer');
   };
 
   const negotiate = async wishes => {

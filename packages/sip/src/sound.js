@@ -1,5 +1,5 @@
 /** One call's microphone and loudspeaker, and whoever listens in on them. */
-export const createSound = ({ platform, onMicrophoneFault }) => {
+export const createSound = ({ platform, onMicrophoneFault, onUnplugged }) => {
   const tracks = { local: null, remote: null };
   const taps = new Set();
   let opening = null;
@@ -37,8 +37,14 @@ export const createSound = ({ platform, onMicrophoneFault }) => {
       platform.closeMicrophone(stream);
       throw new Error('The call ended while the microphone was opening');
     }
-    microphone = stream;
     setTrack('local', stream.getAudioTracks()[0]);
+    if (microphone) platform.closeMicrophone(microphone);
+    microphone = stream;
+    tracks.local.onended = () => {
+      if (isClosed) return;
+      opening = null;
+      onUnplugged();
+    };
     return tracks.local;
   };
 

@@ -94,7 +94,8 @@ export class SocketTransport {
     this.#opening = null;
   }
 
-  #receive(data) {
+  // Async, so that a message on which sip.js throws cannot crash a phone app.
+  async #receive(data) {
     this.#options.onTraffic();
     const text = (
       typeof data === 'string' ? data : new TextDecoder().decode(data)
