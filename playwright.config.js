@@ -13,6 +13,7 @@ export default defineConfig({
     { name: 'contract', testDir: 'test/contract' },
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'interop', testDir: 'test/interop' },
+    { name: 'stories', testDir: 'test/stories', timeout: 1_200_000 },
     { name: 'bundles', testDir: 'test/bundles', timeout: 900_000, workers: 1 }
   ]
 });
