@@ -11,7 +11,9 @@ const INTEROP_PROGRAMS = [
   'baresip',
   'linphonec',
   'sipp',
-  'openssl'
+  'openssl',
+  'pg_dump',
+  'psql'
 ];
 
 const check = async () => {
