@@ -1,14 +1,7 @@
-import { DESK, expect, test } from './support/fixtures.js';
+import { expect, test } from './support/fixtures.js';
+import { expectAudioBothWays } from './support/hearing.js';
 import { expectToHear } from '../support/chromium.js';
 import { button, connectCall, dial } from '../support/screens.js';
-import { secondsOfTone } from '../support/tones.js';
-
-const expectAudioBothWays = async (page, user, deskPhone) => {
-  await expectToHear(page, DESK.hertz);
-  await expect
-    .poll(() => secondsOfTone(deskPhone.heard(), user.hertz))
-    .toBeGreaterThan(0.5);
-};
 
 for (const transport of ['udp', 'tcp', 'tls']) {
   test.describe(`with the PBX on ${transport}`, () => {
@@ -20,10 +13,10 @@ for (const transport of ['udp', 'tcp', 'tls']) {
       deskPhone
     }) => {
       const page = await openApp(aziz);
-      await dial(page, DESK.extension);
+      await dial(page, deskPhone.extension);
       await deskPhone.waitFor(/Incoming call from: Aziz Rahimov/);
-      deskPhone.command('accept');
-      await expectAudioBothWays(page, aziz, deskPhone);
+      deskPhone.answer();
+      await expectAudioBothWays({ page, ...aziz }, deskPhone);
 
       await button(page, 'End').click();
       await deskPhone.waitFor(/terminated/);
@@ -35,17 +28,18 @@ for (const transport of ['udp', 'tcp', 'tls']) {
       deskPhone
     }) => {
       const page = await openApp(aziz);
-      deskPhone.command('dial', aziz.extension);
+      deskPhone.dial(aziz.extension);
       await button(page, 'Accept').click();
-      await expectAudioBothWays(page, aziz, deskPhone);
+      await expectAudioBothWays({ page, ...aziz }, deskPhone);
 
-      deskPhone.command('hangup');
+      deskPhone.hangUp();
       await expect(button(page, 'End')).toBeHidden();
     });
   });
 }
 
 test('two apps call each other through the gateway', async ({
+  network,
   openApp,
   organisation: { aziz, dilnoza }
 }) => {
@@ -53,4 +47,8 @@ test('two apps call each other through the gateway', async ({
   await connectCall(caller, callee, dilnoza.extension);
   await expectToHear(caller, dilnoza.hertz);
   await expectToHear(callee, aziz.hertz);
+
+  await button(callee, 'End').click();
+  await expect(button(caller, 'End')).toBeHidden();
+  expect(await network.mediaLegs()).toBe(0);
 });

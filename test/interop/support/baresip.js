@@ -1,16 +1,16 @@
 import { once } from 'node:events';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import net from 'node:net';
 
-import { WAV_HEADER_BYTES } from '@jarang/shared/wav.js';
-
+import { SAMPLE_RATE, samplesIn } from './hearing.js';
 import { freePort, startProcess } from '../../support/processes.js';
 import { scratchFolder, writeToneFile } from '../../support/tones.js';
 
-const SAMPLE_RATE = 8000;
-
-/** An ordinary extension: baresip on plain UDP and G.711, humming a tone. */
-export const startBaresip = async ({ extension, hertz, pbxPort }) => {
+/**
+ * An ordinary extension: baresip on plain SIP and G.711, humming a tone. Its
+ * output holds every SIP message.
+ */
+export const startBaresip = async ({ extension, hertz, pbx }) => {
   const folder = scratchFolder();
   const controlPort = await freePort();
   const tone = writeToneFile(hertz, { sampleRate: SAMPLE_RATE, seconds: 120 });
@@ -36,30 +36,39 @@ snd_path ${folder}
   );
   writeFileSync(
     `${folder}/accounts`,
-    `<sip:${extension}@127.0.0.1:${pbxPort}>;auth_pass=secret-${extension}\n`
+    `<sip:${extension}@127.0.0.1>;outbound="${pbx}";auth_pass=secret-${extension}\n`
   );
 
-  const baresip = startProcess('baresip', ['-4', '-f', folder]);
-  await baresip.waitFor(/200 OK/);
-  const control = net.connect(controlPort, '127.0.0.1').resume();
+  const baresip = startProcess('baresip', ['-4', '-s', '-f', folder]);
+  await baresip.waitFor(/\[\d bindings?\]/);
+  let events = '';
+  const control = net.connect(controlPort, '127.0.0.1').setNoDelay();
+  control.setEncoding('utf8').on('data', text => (events += text));
   await once(control, 'connect');
 
+  const command = (command, params) => {
+    const json = JSON.stringify({ command, params });
+    control.write(`${json.length}:${json},`);
+  };
+
   return {
+    extension,
+    hertz,
+    command,
     waitFor: baresip.waitFor,
     output: baresip.output,
-    command: (command, params) => {
-      const json = JSON.stringify({ command, params });
-      control.write(`${json.length}:${json},`);
-    },
-    heard: () => {
-      const dump = readdirSync(folder).findLast(it => it.endsWith('-dec.wav'));
-      const bytes = dump ? readFileSync(`${folder}/${dump}`) : Buffer.alloc(0);
-      const samples = [];
-      for (let at = WAV_HEADER_BYTES; at + 1 < bytes.length; at += 2) {
-        samples.push(bytes.readInt16LE(at) / 32768);
-      }
-      return { samples, sampleRate: SAMPLE_RATE };
-    },
+    dial: number => command('dial', number),
+    ringing: from => baresip.waitFor(/Incoming call from/, from),
+    answer: () => command('accept'),
+    hangUp: () => command('hangup'),
+    keysHeard: () =>
+      [...events.matchAll(/CALL_DTMF_START.*?"param":"(.)"/g)]
+        .map(([, key]) => key)
+        .join(''),
+    heard: () =>
+      readdirSync(folder)
+        .filter(name => name.endsWith('-dec.wav'))
+        .flatMap(name => samplesIn(`${folder}/${name}`)),
     close: () => {
       control.destroy();
       return baresip.stop('SIGKILL');

@@ -1,11 +1,16 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
+import dgram from 'node:dgram';
+import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { issueCertificates } from './certificates.js';
+import { startLink } from './link.js';
 import { freePort, startProcess } from '../../support/processes.js';
 import { findProgram } from '../../support/programs.js';
 import { scratchFolder } from '../../support/tones.js';
+
+const PORT_NAMES = 'apps gateway pbx pbxStream media server trunk'.split(' ');
 
 const here = name => fileURLToPath(new URL(name, import.meta.url));
 const deployed = name => here(`../../../deploy/gateway/${name}`);
@@ -35,44 +40,86 @@ const startRtpengine = async port => {
   return rtpengine;
 };
 
-/** The gateway as it is deployed, in front of a plain PBX, all on loopback. */
-export const startSipNetwork = async ({ transport = 'udp' } = {}) => {
-  const [appPort, trunkPort, phonePort, streamPort, mediaPort] =
-    await Promise.all(Array.from({ length: 5 }, freePort));
+const countMediaLegs = async port => {
+  const socket = dgram.createSocket('udp4').bind(0, '127.0.0.1');
+  socket.send(`${randomUUID()} {"command":"list"}`, port, '127.0.0.1');
+  const [reply] = await once(socket, 'message');
+  socket.close();
+  return JSON.parse(reply.subarray(reply.indexOf(' '))).calls.length;
+};
+
+const writeTlsConfig = certificates => {
+  const file = `${certificates}/tls.cfg`;
+  const text = readFileSync(deployed('tls.cfg'), 'utf8');
+  writeFileSync(file, text.replaceAll('/etc/jarang', certificates));
+  return file;
+};
+
+/**
+ * The gateway as it is deployed, in front of a plain PBX, all on loopback. Apps
+ * reach it through `link`, and it reports to a server on `ports.server`.
+ */
+export const startSipNetwork = async ({
+  transport = 'udp',
+  pbxSettings
+} = {}) => {
+  const ports = {};
+  for (const name of PORT_NAMES) ports[name] = await freePort();
   const certificates = issueCertificates();
-  const TLS_CONFIG = `${certificates}/tls.cfg`;
-  writeFileSync(
-    TLS_CONFIG,
-    readFileSync(deployed('tls.cfg'), 'utf8').replaceAll(
-      '/etc/jarang',
-      certificates
-    )
-  );
-
+  const TLS_CONFIG = writeTlsConfig(certificates);
+  const gatewaySecret = randomUUID();
   const isUdp = transport === 'udp';
-  const [pbx, rtpengine] = await Promise.all([
-    startKamailio(here('pbx.cfg'), {
-      TLS_CONFIG,
-      PHONE_SOCKET: `udp:127.0.0.1:${phonePort}`,
-      ...(!isUdp && { GATEWAY_SOCKET: `${transport}:127.0.0.1:${streamPort}` })
-    }),
-    startRtpengine(mediaPort)
-  ]);
-  const gateway = await startKamailio(deployed('kamailio.cfg'), {
-    TLS_CONFIG,
-    APP_SOCKET: `tls:127.0.0.1:${appPort}`,
-    PBX_SOCKET: `${transport}:127.0.0.1:${trunkPort}`,
-    PBX_IP: '127.0.0.1',
-    PBX_PORT: isUdp ? phonePort : streamPort,
-    RTPENGINE_SOCKET: `udp:127.0.0.1:${mediaPort}`
-  });
+  const pbxPort = isUdp ? ports.pbx : ports.pbxStream;
 
-  const programs = [gateway, pbx, rtpengine];
+  const starters = {
+    rtpengine: () => startRtpengine(ports.media),
+    pbx: () =>
+      startKamailio(here('pbx.cfg'), {
+        TLS_CONFIG,
+        PHONE_SOCKET: `udp:127.0.0.1:${ports.pbx}`,
+        TRUNK_PORT: ports.trunk,
+        ...(!isUdp && {
+          GATEWAY_SOCKET: `${transport}:127.0.0.1:${ports.pbxStream}`
+        }),
+        ...pbxSettings
+      }),
+    gateway: () =>
+      startKamailio(deployed('kamailio.cfg'), {
+        TLS_CONFIG,
+        APP_SOCKET: `tls:127.0.0.1:${ports.apps}`,
+        PBX_SOCKET: `${transport}:127.0.0.1:${ports.gateway}`,
+        PBX_IP: '127.0.0.1',
+        PBX_PORT: pbxPort,
+        RTPENGINE_SOCKET: `udp:127.0.0.1:${ports.media}`,
+        SERVER_URL: `http://127.0.0.1:${ports.server}`,
+        SERVER_CA: `${certificates}/ca.pem`,
+        GATEWAY_SECRET: gatewaySecret,
+        no_proxy: '*'
+      })
+  };
+  const programs = {};
+  const start = async (...names) => {
+    for (const name of names) programs[name] = await starters[name]();
+  };
+  const stop = (...names) =>
+    Promise.all(names.map(name => programs[name].stop()));
+
+  await start(...Object.keys(starters));
+  const link = await startLink(ports.apps);
+
   return {
-    appPort,
-    phonePort,
+    ports,
+    pbx: `sip:127.0.0.1:${pbxPort};transport=${transport}`,
+    link,
+    programs,
     certificates,
-    logs: () => programs.map(program => program.output()).join('\n'),
-    close: () => Promise.all(programs.map(program => program.stop()))
+    gatewaySecret,
+    start,
+    stop,
+    mediaLegs: () => countMediaLegs(ports.media),
+    close: () => {
+      link.close();
+      return stop(...Object.keys(programs));
+    }
   };
 };
