@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { test } from './support/fixtures.js';
 import { expectAudioBothWays } from './support/hearing.js';
 import { button } from '../support/screens.js';
 
