@@ -6,8 +6,12 @@ import { startServer } from './src/server.js';
 try {
   const config = loadConfig(readEnvironment());
   const server = await startServer({ config, ...createSenders(config) });
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, server.close);
+  // Not `once`: Ctrl-C arrives twice, from the terminal and from npm.
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () =>
+      server.close().then(() => process.exit(), exitWithOneLine)
+    );
+  }
 } catch (error) {
   exitWithOneLine(error);
 }

@@ -43,6 +43,6 @@ export const createApp = services => {
     .use(compression())
     .use(express.json({ limit: MAX_REQUEST_BYTES }))
     .use(FEATURES.map(feature => feature(services)))
-    .use(serveBrowserBuild(), refuseUnknownRoute)
+    .use(serveBrowserBuild(logger), refuseUnknownRoute)
     .use(sendErrors(logger));
 };

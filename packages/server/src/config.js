@@ -1,6 +1,8 @@
 import { Refusal } from '@jarang/shared/errors.js';
 import { isHost, isLoopback } from '@jarang/shared/hosts.js';
 import dotenv from 'dotenv';
+import phoneMetadata from 'libphonenumber-js/min/metadata';
+import { isIP } from 'node:net';
 import { array, number, object, string } from 'yup';
 
 const missing = ({ path }) => `${path} is required`;
@@ -26,7 +28,9 @@ const host = () =>
 const url = (...schemes) =>
   string().test(
     'url',
-    mustBe(`a URL that starts with ${schemes[0]}://`),
+    mustBe(
+      `a URL that starts with ${schemes[0]}://, with any password percent-encoded`
+    ),
     value =>
       !value ||
       (URL.canParse(value) &&
@@ -54,6 +58,12 @@ const iceServers = array()
   )
   .default([]);
 
+const isProxy = text => {
+  const [, address, bits = 1] = /^(.*?)(?:\/(\d+))?$/s.exec(text.trim());
+  const mostBits = { 4: 32, 6: 128 }[isIP(address)];
+  return text.trim() === 'loopback' || (bits > 0 && bits <= mostBits);
+};
+
 const settingsSchema = object({
   DATABASE_URL: url('postgres', 'postgresql').required(missing),
   SECRET_KEY: string()
@@ -67,8 +77,19 @@ const settingsSchema = object({
     'TLS_CERT_FILE and TLS_KEY_FILE must be set together',
     (key, { parent }) => !key === !parent.TLS_CERT_FILE
   ),
-  TRUST_PROXY: string(),
+  TRUST_PROXY: string()
+    .lowercase()
+    .test(
+      'proxies',
+      mustBe(
+        'a number of proxies, or their addresses with commas between them'
+      ),
+      value =>
+        /^(true|false|\d+)$/.test(value) || value.split(',').every(isProxy)
+    )
+    .default('false'),
   LOG_LEVEL: string()
+    .lowercase()
     .oneOf(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
   SIP_HOST: host().required(missing),
@@ -91,7 +112,10 @@ const settingsSchema = object({
   ICE_SERVERS: iceServers,
   PHONE_COUNTRY: string()
     .uppercase()
-    .matches(/^[A-Z]{2}$/, mustBe('a two-letter country code'))
+    .oneOf(
+      Object.keys(phoneMetadata.countries),
+      mustBe('a two-letter country code, such as UZ')
+    )
     .default('UZ'),
   OUTSIDE_LINE_PREFIX: string()
     .matches(/^[\d*#]{0,6}$/, mustBe('up to 6 digits'))
@@ -108,7 +132,7 @@ const settingsSchema = object({
 });
 
 // `true` would let any client name its own address, so it means one proxy.
-const trustedProxies = (value = 'false') => {
+const trustedProxies = value => {
   if (value === 'false') return false;
   if (value === 'true') return 1;
   return /^\d+$/.test(value) ? Number(value) : value;
@@ -131,7 +155,10 @@ const readSettings = environment => {
 };
 
 export const readEnvironment = () => {
-  dotenv.config({ quiet: true });
+  const { error } = dotenv.config({ quiet: true });
+  if (error && error.code !== 'ENOENT') {
+    throw new Refusal('invalid_settings', `Cannot read .env: ${error.message}`);
+  }
   return process.env;
 };
 

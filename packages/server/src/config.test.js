@@ -23,6 +23,9 @@ test.each([
   [{ SIP_TRANSPORT: 'ws' }, 'SIP_TRANSPORT must be wss'],
   [{ PORT: 'eighty' }, 'PORT must be a port number'],
   [{ ICE_SERVERS: '[oops' }, 'ICE_SERVERS must be'],
+  [{ TRUST_PROXY: 'yes' }, 'TRUST_PROXY must be'],
+  [{ TRUST_PROXY: '10.0.0.0/33' }, 'TRUST_PROXY must be'],
+  [{ PHONE_COUNTRY: 'UK' }, 'PHONE_COUNTRY must be'],
   [{ TLS_CERT_FILE: 'a.pem' }, 'must be set together']
 ])('%j is refused', (change, message) => {
   expect(() => loadConfig({ ...GOOD, ...change })).toThrow(message);

@@ -6,11 +6,14 @@ import https from 'node:https';
 
 // Every phone reconnects at once after a restart.
 const BACKLOG = 8192;
+// Spares phones a TLS handshake, and outlasts a proxy's usual 60 seconds.
+const OPTIONS = { keepAliveTimeout: 65_000 };
 
 export const createListener = ({ tls }) => {
-  if (!tls) return http.createServer();
+  if (!tls) return http.createServer(OPTIONS);
   try {
     return https.createServer({
+      ...OPTIONS,
       cert: readFileSync(tls.certFile),
       key: readFileSync(tls.keyFile)
     });

@@ -1,10 +1,9 @@
-import once from 'lodash/once.js';
-
 import { createApp } from './app.js';
-import { openDatabase } from './db/connect.js';
 import { createListener, listen } from './listen.js';
 import { createLogger } from './logger.js';
 import { createSocketServer } from './realtime/sockets.js';
+import { openCheckedDatabase } from './startup.js';
+import { prepareToStop } from './stopping.js';
 import { watchDatabase } from './watch.js';
 
 /** Migrates and serves. `senders` are the `mailer` and `sms` for sign-in codes. */
@@ -14,30 +13,15 @@ export const startServer = async ({
   ...senders
 }) => {
   const listener = createListener(config);
-  const db = await openDatabase(config.databaseUrl, logger);
+  const db = await openCheckedDatabase(config, { logger });
   const io = createSocketServer({ db, config, logger });
-  const closers = [];
-  const services = {
-    ...senders,
-    db,
-    io,
-    config,
-    logger,
-    // For work in hand: awaited while sockets and the database are still open.
-    onClose: finish => closers.push(finish)
-  };
+  const { onClose, close } = prepareToStop({ listener, io, db, logger });
+  const services = { ...senders, db, io, config, logger, onClose };
   listener.on('request', createApp(services));
   io.attach(listener);
 
   const port = await listen(listener, config);
   watchDatabase(services);
   logger.info({ host: config.host, port }, 'listening');
-
-  const close = once(async () => {
-    await Promise.all(closers.map(finish => finish()));
-    await io.close();
-    await db.$client.end();
-    logger.info('stopped');
-  });
   return { port, services, close };
 };

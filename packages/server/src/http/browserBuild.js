@@ -1,4 +1,5 @@
 import serveCompressed from 'express-static-gzip';
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 const folder = fileURLToPath(new URL('../../../app/dist', import.meta.url));
@@ -6,8 +7,11 @@ const folder = fileURLToPath(new URL('../../../app/dist', import.meta.url));
 const isNamedByContent = path => /[.-][\da-f]{32}[.@]/.test(path);
 
 /** Serves what `npm run build` made, with its ready-compressed copies. */
-export const serveBrowserBuild = () =>
-  serveCompressed(folder, {
+export const serveBrowserBuild = logger => {
+  if (!existsSync(folder)) {
+    logger.warn('browsers get no app until you run: npm run build');
+  }
+  return serveCompressed(folder, {
     enableBrotli: true,
     orderPreference: ['br'],
     serveStatic: {
@@ -18,3 +22,4 @@ export const serveBrowserBuild = () =>
         )
     }
   });
+};
