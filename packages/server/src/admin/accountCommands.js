@@ -2,21 +2,21 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH
 } from '@jarang/shared/accounts.js';
+import { Refusal } from '@jarang/shared/errors.js';
 import { text } from '@jarang/shared/fields.js';
-import { eq, sql } from 'drizzle-orm';
+import { stripNumber } from '@jarang/shared/numbers.js';
+import { eq, isNotNull, sql } from 'drizzle-orm';
 import { object } from 'yup';
 
+import { accountNamed } from './accountNamed.js';
 import { printTable, readSecret } from './terminal.js';
-import {
-  addAccount,
-  requireAccount,
-  setSipSecret
-} from '../accounts/queries.js';
+import { addAccount, setSipSecret } from '../accounts/queries.js';
 import { accounts } from '../accounts/tables.js';
-import { employeeFields } from '../directory/fields.js';
+import { cleanText, employeeFields } from '../directory/fields.js';
 import { publicEmployeeColumns } from '../directory/queries.js';
 import { employees } from '../directory/tables.js';
 import { validate } from '../http/validate.js';
+import { isWrongKey } from '../startup.js';
 
 const newAccountSchema = object({
   username: employeeFields.username.required(),
@@ -29,12 +29,18 @@ const newAccountSchema = object({
   password: text().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH)
 });
 
+const tidy = value => cleanText(value ?? '') || undefined;
+const tidyNumber = value => tidy(stripNumber(value?.normalize('NFKC') ?? ''));
+
 const add = async (services, username, options) => {
   const account = validate(newAccountSchema, {
-    ...options,
-    username,
-    fullName: options.name,
-    recoveryMobile: options.mobile,
+    username: tidy(username),
+    fullName: tidy(options.name),
+    extension: tidyNumber(options.extension),
+    department: tidy(options.department),
+    position: tidy(options.position),
+    email: tidy(options.email),
+    recoveryMobile: tidyNumber(options.mobile),
     password: options.passwordStdin ? await readSecret('password') : undefined
   });
   await addAccount(services, account);
@@ -43,34 +49,62 @@ const add = async (services, username, options) => {
   );
 };
 
-const list = async ({ db }, { json }) => {
-  const people = await db
-    .select({
-      ...publicEmployeeColumns,
-      username: accounts.username,
-      disabled: sql`coalesce(${accounts.disabled}, false)`
-    })
+// What still keeps an employee from calling.
+const accountState = sql`case
+  when ${accounts.id} is null then ''
+  when ${accounts.disabled} then 'disabled'
+  when ${accounts.sealedSipSecret} is null then 'no SIP secret'
+  when ${accounts.passwordHash} is null then 'needs a code'
+  else 'ready' end`;
+
+const selectStaff = (db, columns) =>
+  db
+    .select(columns)
     .from(employees)
     .leftJoin(accounts, eq(accounts.id, employees.id))
     .where(eq(employees.removed, false))
     .orderBy(employees.fullName);
-  if (json) return console.log(JSON.stringify(people));
-  printTable([
-    ['Extension', 'Name', 'Username', 'Department', ''],
-    ...people.map(person => [
-      person.extension,
-      person.fullName,
-      person.username ?? '',
-      person.department,
-      person.disabled ? 'disabled' : ''
-    ])
-  ]);
+
+const JSON_COLUMNS = {
+  ...publicEmployeeColumns,
+  username: accounts.username,
+  disabled: sql`${accounts.disabled} is true`
+};
+const TABLE_COLUMNS = {
+  Extension: employees.extension,
+  Name: employees.fullName,
+  Username: sql`coalesce(${accounts.username}, '')`,
+  Department: employees.department,
+  Account: accountState
+};
+
+const list = async ({ db }, { json }) => {
+  const people = await selectStaff(db, json ? JSON_COLUMNS : TABLE_COLUMNS);
+  if (json) console.log(JSON.stringify(people));
+  else printTable([Object.keys(TABLE_COLUMNS), ...people.map(Object.values)]);
 };
 
 const sipSecret = async (services, username) => {
-  const account = await requireAccount(services.db, username);
-  await setSipSecret(services, account.id, await readSecret('SIP secret'));
+  const account = await accountNamed(services.db, username);
+  const secret = await readSecret('SIP secret');
+  await setSipSecret(services, account.id, secret.trim());
   console.log(`Saved the SIP secret of ${account.username}.`);
+};
+
+const forgetSecrets = async ({ db, config }) => {
+  if (!(await isWrongKey(db, config.secretKey))) {
+    throw new Refusal(
+      'conflict',
+      'SECRET_KEY fits this database, so no SIP secret was erased.'
+    );
+  }
+  const { rowCount } = await db
+    .update(accounts)
+    .set({ sealedSipSecret: null })
+    .where(isNotNull(accounts.sealedSipSecret));
+  console.log(
+    `SIP secrets erased: ${rowCount}. Import the PBX's export, then start every server with the new SECRET_KEY.`
+  );
 };
 
 export const addAccountCommands = (program, withServices) => {
@@ -94,4 +128,8 @@ export const addAccountCommands = (program, withServices) => {
     .command('sip-secret <username>')
     .description("read an account's SIP secret from standard input")
     .action(withServices(sipSecret));
+  program
+    .command('forget-secrets')
+    .description('erase the SIP secrets that a lost SECRET_KEY sealed')
+    .action(withServices(forgetSecrets, { acceptsAnyKey: true }));
 };

@@ -1,15 +1,11 @@
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import { printLines } from './terminal.js';
+
 const SKIPPED_ROWS_EXIT_CODE = 2;
 
 const collect = (value, earlier = []) => [...earlier, value];
-
-// A control character in a cell could rewrite the administrator's terminal.
-const printLines = (stream, lines) =>
-  stream.write(
-    lines.map(line => `${line.replace(/\p{Cc}/gu, ' ')}\n`).join('')
-  );
 
 const askToRemove = async ({ removed, headcount }) => {
   console.error(
@@ -27,13 +23,16 @@ const runImport = async (services, file, options) => {
   const { problemLines, resultLines } = await import('../import/report.js');
   // npm runs a script in the project's root, wherever it was typed.
   const fullPath = path.resolve(process.env.INIT_CWD ?? '', file);
+  // Typed without the "--" after "admin", the option goes to npm instead of us.
+  const dryRun = options.dryRun || process.env.npm_config_dry_run === 'true';
   const plan = await importFile(services, fullPath, {
     ...options,
+    dryRun,
     confirmRemoval: options.yes ? () => true : askToRemove,
     onProgress: step => console.log(`${step}…`)
   });
-  printLines(process.stderr, problemLines(plan));
-  printLines(process.stdout, resultLines(plan, options));
+  printLines(problemLines(plan), console.error);
+  printLines(resultLines(plan, { dryRun }));
   if (plan.skipped.length > 0) process.exitCode = SKIPPED_ROWS_EXIT_CODE;
 };
 

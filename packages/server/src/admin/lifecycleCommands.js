@@ -1,16 +1,18 @@
 import { Refusal } from '@jarang/shared/errors.js';
 import { desc } from 'drizzle-orm';
 
+import { accountNamed } from './accountNamed.js';
 import { printTable } from './terminal.js';
 import {
   removeAccount,
   revokeLostDevice,
   setDisabled
 } from '../accounts/lifecycle.js';
-import { findAccount, requireAccount } from '../accounts/queries.js';
+import { findAccount } from '../accounts/queries.js';
 import { devices } from '../auth/tables.js';
 import { devicesOf } from '../auth/tokens.js';
 import { issueCode } from '../codes/queries.js';
+import { cleanText } from '../directory/fields.js';
 
 const remindOfSipSecret = ({ extension }) =>
   console.log(
@@ -44,6 +46,12 @@ const remove = async ({ db }, account) => {
 };
 
 const printCode = async (services, account) => {
+  if (account.disabled) {
+    throw new Refusal(
+      'account_disabled',
+      `${account.username} is disabled. First run: npm run admin -- enable ${account.username}`
+    );
+  }
   const code = await issueCode(services, account.id, 'printed');
   console.log(
     `Sign-in code for ${account.username}: ${code}\nIt works once, within 72 hours.`
@@ -73,7 +81,7 @@ const listDevices = async ({ db }, account) => {
 };
 
 const revoke = async ({ db }, account, deviceId) => {
-  await revokeLostDevice(db, account.id, deviceId);
+  await revokeLostDevice(db, account.id, cleanText(deviceId));
   console.log(
     `Revoked. The device wipes itself at its next contact. The password is void, so ${account.username} needs a sign-in code.`
   );
@@ -92,7 +100,7 @@ const COMMANDS = [
 export const addLifecycleCommands = (program, withServices) => {
   for (const [usage, description, act] of COMMANDS) {
     const onAccount = async (services, username, ...rest) =>
-      act(services, await requireAccount(services.db, username), ...rest);
+      act(services, await accountNamed(services.db, username), ...rest);
     program
       .command(usage)
       .description(description)

@@ -7,6 +7,15 @@ import {
 } from '@jarang/shared/numbers.js';
 
 const MAX_LABEL_LENGTH = 200;
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+/** One line of text, without what a paste or an exporter slipped into it. */
+export const cleanText = text =>
+  text
+    .replace(INVISIBLE, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize();
 
 /** What an administrator may write in each field of an employee. */
 export const employeeFields = {

@@ -3,13 +3,13 @@ import { Refusal } from '@jarang/shared/errors.js';
 import { stripNumber } from '@jarang/shared/numbers.js';
 import {
   getCountryCallingCode,
-  isPossiblePhoneNumber,
-  isSupportedCountry
+  isPossiblePhoneNumber
 } from 'libphonenumber-js';
+
+import { cleanText } from '../directory/fields.js';
 
 const NOTHING =
   /^(?:[-–—_.]+|#?n\/a|#?н\/д|null|none|нет|б\/н|yo.?q|йў[кқ]|Microsoft\.ActiveDirectory\..*)$/i;
-const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
 // csvde writes any text beyond ASCII as UTF-8 in hexadecimal.
 const HEX_TEXT = /^X'((?:[0-9a-f]{2})+)'$/i;
 const TEXT_GUARD = /^="(.*)"$|^'(?=[\d+])(.*)$/;
@@ -24,15 +24,14 @@ const SHORTENED = /(?:\d[ -]?){7}[,/] ?\d\d ?(?:$|[,;/])/;
 
 export const badRow = cause => new Refusal('bad_row', cause);
 
+const fromHex = (_, hex) => Buffer.from(hex, 'hex').toString();
+
 /** One line of text, or '' for a cell that only says there is nothing. */
 export const cleanCell = (cell = '') => {
-  const text = cell
-    .replace(HEX_TEXT, (_, hex) => Buffer.from(hex, 'hex').toString())
-    .replace(INVISIBLE, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .replace(TEXT_GUARD, '$1$2')
-    .normalize();
+  const text = cleanText(cell.replace(HEX_TEXT, fromHex)).replace(
+    TEXT_GUARD,
+    '$1$2'
+  );
   return NOTHING.test(text) ? '' : text;
 };
 
@@ -75,7 +74,6 @@ export const splitNumbers = (cell = '') => {
 
 /** A spreadsheet drops the plus of +998900000044 as it does any number's. */
 export const restorePlus = (number, country) =>
-  isSupportedCountry(country) &&
   number.startsWith(getCountryCallingCode(country)) &&
   isPossiblePhoneNumber(`+${number}`)
     ? `+${number}`

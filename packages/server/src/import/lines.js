@@ -40,14 +40,8 @@ export const settleExtensions = (rows, staying) => {
   }
 };
 
-const holdsSecret = (key, sealed, secret) => {
-  try {
-    return Boolean(sealed) && openSecret(key, sealed) === secret;
-  } catch {
-    // Sealed with a lost SECRET_KEY: this import is the remedy.
-    return false;
-  }
-};
+const holdsSecret = (key, sealed, secret) =>
+  Boolean(sealed) && openSecret(key, sealed) === secret;
 
 const takeSecret = ({ values: { sipSecret }, next, warnings }, key) => {
   if (sipSecret.toUpperCase() === MAKE_ONE_UP) {
