@@ -72,14 +72,32 @@ test('reads merged cells, and takes no row number for an identity', async () => 
   ]);
 });
 
-test('warns where saving as CSV may have split a merged department', async () => {
+test('a merged department survives saving as CSV, and replaces none', async () => {
+  await load('ФИО;Вн.;Отдел\nЦой;14;Архив');
   const { problems } = await load(
-    'Отдел;ФИО;Вн.\nИТ;Ким;11\n;Пак;12\nАХО;Ли;13'
+    'Отдел;ФИО;Вн.\nИТ;Ким;11\n;Пак;12\nАХО;Ли;13\n;Цой;14'
   );
   expect(problems).toEqual([
-    expect.stringMatching(/^Line 3: warning: .*merge/)
+    expect.stringMatching(/^Line 3: warning: .*merged/)
+  ]);
+  expect((await people()).map(person => person.department)).toEqual([
+    'ИТ',
+    'ИТ',
+    'АХО',
+    'Архив'
   ]);
 });
+
+test.each([
+  ['after the names', 'ФИО;Вн.;Отдел\nКим;11;ИТ\nПак;12;'],
+  ['repeated', 'Отдел;ФИО;Вн.\nИТ;Ким;11\n;Пак;12\nИТ;Ли;13']
+])(
+  'an empty department stays empty where the others are %s',
+  async (_, text) => {
+    await load(text);
+    expect((await people())[1].department).toBe('');
+  }
+);
 
 test('reads a printed phone list, with headings and a header in two rows', async () => {
   const header = [

@@ -1,4 +1,5 @@
 import { isExtension, stripNumber } from '@jarang/shared/numbers.js';
+import memoize from 'lodash/memoize.js';
 import { ValidationError } from 'yup';
 
 import {
@@ -35,6 +36,10 @@ const checked = (field, value, written = value) => {
     throw badRow(`${error.message}: "${written.slice(0, 60)}"`);
   }
 };
+
+// Thousands of rows share a few hundred of these.
+const checkedDepartment = memoize(value => checked('department', value));
+const checkedPosition = memoize(value => checked('position', value));
 
 /** Gives a field's text, or undefined if the file has no column for it. */
 const textReader = (cells, columns) => field => {
@@ -115,8 +120,8 @@ export const readPerson = (cells, columns, country) => {
     fullName: readName(text),
     personnelNumber: checked('personnelNumber', number) || undefined,
     username: checked('username', text('username')) || undefined,
-    department: checked('department', text('department')),
-    position: checked('position', unless(HONORIFIC, text('position'))),
+    department: checkedDepartment(text('department')),
+    position: checkedPosition(unless(HONORIFIC, text('position'))),
     ...readNumbers(cells, columns, country),
     email: email === '' ? null : email,
     recoveryMobile:

@@ -27,6 +27,7 @@ const merge = ({ employee = NOBODY, values }) => {
     next[field] = values[field] === undefined ? employee[field] : values[field];
   }
   next.id ??= randomUUID();
+  next.department ||= values.likelyDepartment ?? '';
   next.removed = false;
   return next;
 };

@@ -63,15 +63,32 @@ const readRow = ({ cells }, table, context) => {
   }
 };
 
-/** CSV keeps only the top of a merged cell, and the rest looks like no value. */
-const warnOfLostMerges = rows => {
+/** A guess, so it never clears or replaces a stored department. */
+const carryDepartmentsDown = rows => {
+  let above;
+  for (const { values } of rows) {
+    if (values?.department === '') {
+      values.department = undefined;
+      values.likelyDepartment = above;
+    } else {
+      above = values?.department;
+    }
+  }
+};
+
+/** CSV keeps only the top of a merged cell: each department, once, over blanks. */
+const mendLostMerges = (rows, { columns }) => {
   const departments = rows.map(row => row.values?.department);
   const named = departments.filter(Boolean);
+  if (!departments[0] || new Set(named).size < named.length) return;
+  // Only a column before the names groups them.
+  const isGrouped = columns.department?.[0] < keyColumn(columns);
+  if (isGrouped) carryDepartmentsDown(rows);
   const blank = rows[departments.indexOf('')];
-  if (blank && departments[0] && new Set(named).size === named.length) {
-    blank.warning =
-      'the department is empty, here and perhaps below; if the one above applies, merge the cells in an XLSX file or fill them in';
-  }
+  if (!blank) return;
+  blank.warning = isGrouped
+    ? 'the empty departments from here on look like merged cells, so people who have none yet get the one above'
+    : 'the department is empty, here and perhaps below; if the one above applies, merge the cells in an XLSX file or fill them in';
 };
 
 /** Gives `{ place, cells }` for each row, with its `values` or its `fault`. */
@@ -92,6 +109,6 @@ export const readRows = (table, { country, namesSheet }) => {
       heading = text;
     }
   }
-  warnOfLostMerges(rows);
+  mendLostMerges(rows, table);
   return rows;
 };
