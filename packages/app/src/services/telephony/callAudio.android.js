@@ -2,6 +2,8 @@ import { createEmitter } from '@jarang/shared/emitter.js';
 import { DeviceEventEmitter } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 
+import { windowLife } from '../windowLife';
+
 const ROUTES = [
   { id: 'EARPIECE', kind: 'earpiece', name: null },
   { id: 'SPEAKER_PHONE', kind: 'speaker', name: null },
@@ -39,6 +41,9 @@ DeviceEventEmitter.addListener('onAudioFocusChange', ({ eventText }) => {
   if (eventText === 'AUDIOFOCUS_GAIN') events.emit('restored');
 });
 
+// The library stops with the window, though the call goes on.
+windowLife.on('closed', () => applied.isOn && InCallManager.start());
+
 // A moment of the ringback. Any other player would take the audio focus, and
 // so put the call on hold.
 const beep = () => {
@@ -60,7 +65,7 @@ const apply = () => {
   const { isOn } = wanted;
   // Outside a call, a tone would leave the phone in its call mode.
   const tone = isOn ? wanted.tone : null;
-  if (isOn && !applied.isOn) InCallManager.start({ media: 'audio' });
+  if (isOn && !applied.isOn) InCallManager.start();
   if (tone !== applied.tone) changeTone(tone);
   if (!isOn && applied.isOn) {
     InCallManager.stop({ busytone: wanted.tone === 'ended' && OWN_SOUND });

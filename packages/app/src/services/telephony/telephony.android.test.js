@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 
 import { standInFor } from '../../../../../test/native/nativeModules';
 import { launchPhone, settle } from '../../../../../test/native/systemPhone';
+import { windowLife } from '../windowLife';
 
 // Android's own numbers for the kinds of foreground service.
 const SPECIAL_USE = 1 << 30;
@@ -220,6 +221,14 @@ describe('call audio', () => {
     await settle();
     await phone.act('hangup', await phone.talk());
     expect(audio.stop.mock.calls).toEqual([['_BUNDLE_'], ['']]);
+  });
+
+  test('starts again when the app is swiped away in a call', async () => {
+    const closeWindow = windowLife.track();
+    const phone = await launchPhone();
+    await phone.talk();
+    closeWindow();
+    expect(audio.start).toHaveBeenCalledTimes(2);
   });
 
   test('offers the routes that the phone reports', async () => {
