@@ -16,9 +16,11 @@ const ANSWERED_ELSEWHERE = [['Reason', 'SIP;cause=200']];
 export const createFork = ({ invite, send, reportCall, waitMs, onDone }) => {
   const caller = senderOf(invite);
   const ringing = new Map();
+  const reached = new Set();
   const sleeping = new Set();
   let failure = responseTo(invite, 480, 'Unavailable');
   let isAnswered = false;
+  let isCancelled = false;
   let timer = null;
 
   const report = (event, contact) => {
@@ -58,24 +60,37 @@ export const createFork = ({ invite, send, reportCall, waitMs, onDone }) => {
     send(hostOf(contact), branch);
   };
 
+  const waitFor = contact => {
+    sleeping.add(contact);
+    clearTimeout(timer);
+    timer = setTimeout(stopWaiting, waitMs, 'missed').unref();
+    report('ringing', contact);
+  };
+
   return {
     ring,
+    waitFor,
 
-    waitFor: contact => {
-      sleeping.add(contact);
-      timer ??= setTimeout(stopWaiting, waitMs, 'missed').unref();
-      report('ringing', contact);
+    /** The INVITE may have gone into a socket that was dead already. */
+    onGone: phone => {
+      const branch = ringing.get(phone);
+      if (!branch || reached.has(phone)) return;
+      ringing.delete(phone);
+      if (reportCall && !isAnswered && !isCancelled) waitFor(branch.uri);
+      finishIfIdle();
     },
 
     onRegistered: contact => sleeping.delete(contact) && ring(contact),
 
     cancel: () => {
+      isCancelled = true;
       failure = responseTo(invite, 487, 'Request Terminated');
       stopRinging();
       stopWaiting('missed');
     },
 
     onResponse: (phone, response) => {
+      reached.add(phone);
       const branch = ringing.get(phone);
       if (response.status === 100 || !branch) return;
       if (response.status < 200) return send(caller, response);

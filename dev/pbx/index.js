@@ -67,12 +67,14 @@ export const startPbx = async ({
     send(phone, request);
   };
 
-  const onGone = phone =>
+  const onGone = phone => {
+    forks.forEach(fork => fork.onGone(phone));
     relayed.forEach((request, via) => {
       if (hostOf(request.uri) !== phone) return;
       relayed.delete(via);
       reply(request, 480, 'Unavailable');
     });
+  };
 
   const onRequest = request => {
     const { method } = request;

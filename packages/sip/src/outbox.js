@@ -1,9 +1,10 @@
 const KEEP_MS = 600_000;
-const ECHOED_HEADERS = /^(Via|From|To|Call-ID|CSeq):[^\r]*/gm;
+const ECHOED_HEADERS = /^(Via|From|To|Call-ID|CSeq|Max-Forwards):[^\r]*/gm;
 
 const isResponse = text => text.startsWith('SIP/');
 const isAck = text => text.startsWith('ACK ');
 const awaitsResponse = text => !isResponse(text) && !isAck(text);
+const startsCall = text => /^INVITE /.test(text) && !/^To:.*;tag=/m.test(text);
 const endsCall = text => /^(BYE|CANCEL) /.test(text);
 
 const transactionOf = text =>
@@ -11,13 +12,23 @@ const transactionOf = text =>
     .map(pattern => pattern.exec(text)?.[1])
     .join();
 
-// RFC 3261, 8.1.3.1: a transport's failure counts as 503.
-const failureOf = request =>
+const echo = (startLine, request) =>
   [
-    'SIP/2.0 503 Connection Lost',
+    startLine,
     ...request.match(ECHOED_HEADERS),
+    'Content-Length: 0',
     '\r\n'
   ].join('\r\n');
+
+// RFC 3261, 8.1.3.1: a transport's failure counts as 503.
+const failureOf = request => echo('SIP/2.0 503 Connection Lost', request);
+
+// sip.js cancels only after a provisional response, which may be what was lost.
+const cancelOf = invite =>
+  echo(invite.split('\r\n', 1)[0], invite).replace(
+    /^(CSeq: \d+ )?INVITE/gm,
+    '$1CANCEL'
+  );
 
 // With a branch of its own, it also acknowledges a 200 that we never received.
 const asAckOfSuccess = ack => ack.replace(/;branch=[^;\s]+/, '$&.late');
@@ -53,6 +64,7 @@ export const createOutbox = () => {
     takeFailures: () => {
       const requests = [...unanswered.values()];
       unanswered.clear();
+      requests.filter(startsCall).map(cancelOf).forEach(wait);
       requests.filter(endsCall).forEach(wait);
       return requests.filter(text => !endsCall(text)).map(failureOf);
     },
