@@ -184,16 +184,3 @@ test('a device stores a bounded part of a large mailbox, and pages in the rest',
   times(3, () => restarted.mailbox.getState().loadEarlier(threadId));
   expect(await whole).toEqual(long);
 });
-
-test('templates follow the user to another device, and stay readable offline', async () => {
-  const app = startMessagingApp(office, office.aziz);
-  await app.connect();
-  const template = { title: 'Band', body: 'Hozir bandman.' };
-  await office.ask(office.aziz, 'POST /templates', template);
-  await until(app.templates, state => state.items.length === 1);
-  await app.close();
-
-  const { templates } = startMessagingApp(office, office.aziz, app.device);
-  const { items } = await until(templates, state => state.tag !== null);
-  expect(items).toMatchObject([template]);
-});

@@ -1,3 +1,4 @@
+import isMatch from 'lodash/isMatch';
 import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 
@@ -18,6 +19,7 @@ export const createMessageList = ({ name, api, storage, builtIn = [] }) =>
       return storage.set(key, { items, tag }).catch(console.warn);
     };
 
+    const put = ({ id, ...values }) => api.put(`/${name}/${id}`, values);
     const others = id => get().items.filter(item => item.id !== id);
 
     return {
@@ -34,14 +36,17 @@ export const createMessageList = ({ name, api, storage, builtIn = [] }) =>
 
       /** Takes the new item's id too, so that a second try makes no twin. */
       add: inTurn(async values => {
-        const added = await api.post(`/${name}`, values);
+        const stored = await api.post(`/${name}`, values);
+        // A try whose answer was lost may have stored an earlier wording.
+        const added = isMatch(stored, values) ? stored : await put(values);
         await keep([...others(added.id), added]);
         return added;
       }),
 
-      change: inTurn(async ({ id, ...values }) => {
-        const changed = await api.put(`/${name}/${id}`, values);
-        await keep(get().items.map(item => (item.id === id ? changed : item)));
+      change: inTurn(async values => {
+        const changed = await put(values);
+        const replace = item => (item.id === changed.id ? changed : item);
+        await keep(get().items.map(replace));
         return changed;
       }),
 
