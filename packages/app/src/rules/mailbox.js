@@ -54,6 +54,10 @@ export const freshMailbox = ({ threads, more, cursor, unreadCounts }) => ({
 export const floorOf = ({ floors }, categoryId) =>
   floors[categoryId] ?? floors.all;
 
+/** True when the device knows every thread, and this is none of them. */
+export const isNewThread = ({ cursor, floors, threads }, id) =>
+  cursor !== null && floors.all === 0 && !(id in threads);
+
 export const afterThreadPage = (mailbox, categoryId, { threads, more }) => ({
   threads: { ...mailbox.threads, ...byId(threads) },
   floors: {

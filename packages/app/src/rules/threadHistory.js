@@ -12,8 +12,7 @@ const merged = (...lists) =>
   ].sort((a, b) => a.order - b.order);
 
 /** Takes in new and changed messages, but no old one that would leave a gap. */
-export const withChanges = (history, changed, newestOrder) => {
-  const { messages, more } = history ?? { messages: [], more: true };
+export const withChanges = ({ messages, more }, changed, newestOrder) => {
   const fits = ({ order }) =>
     order > newestOrder || order >= messages[0]?.order;
   return { messages: merged(messages, changed.filter(fits)), more };

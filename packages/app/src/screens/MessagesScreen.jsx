@@ -1,6 +1,6 @@
 import { INBOX_ID } from '@jarang/shared/messages.js';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -74,6 +74,14 @@ export const MessagesScreen = ({ navigation, route }) => {
     navigation.navigate('Thread', { recipientIds: thread.recipientIds });
   }, [thread, isWide, isFocused, navigation]);
 
+  const open = useCallback(
+    recipientIds =>
+      isWide
+        ? navigation.setParams({ recipientIds })
+        : navigation.navigate('Thread', { recipientIds }),
+    [isWide, navigation]
+  );
+
   const list = (
     <>
       <View style={styles.tools}>
@@ -85,11 +93,7 @@ export const MessagesScreen = ({ navigation, route }) => {
         key={categoryId}
         categoryId={categoryId}
         selectedId={thread?.id}
-        onOpen={recipientIds =>
-          isWide
-            ? navigation.setParams({ recipientIds })
-            : navigation.navigate('Thread', { recipientIds })
-        }
+        onOpen={open}
       />
       <IconButton
         icon="edit"

@@ -15,6 +15,7 @@ import {
   changesFromLive,
   floorOf,
   freshMailbox,
+  isNewThread,
   keptMailbox,
   newestThreads
 } from '../rules/mailbox';
@@ -86,13 +87,13 @@ export const createMailbox = ({ server, cache, events }) =>
         const { newestOrder } = get();
         // The last word on each message, and the latest threads first.
         const messages = uniqBy([...changes.messages].reverse(), 'id');
+        const update = async ([id, changed]) => {
+          const empty = { messages: [], more: !isNewThread(get(), id) };
+          const history = (await historyOf(id)) ?? empty;
+          return [id, withChanges(history, changed, newestOrder)];
+        };
         const histories = await Promise.all(
-          Object.entries(groupBy(messages, 'threadId')).map(
-            async ([id, changed]) => [
-              id,
-              withChanges(await historyOf(id), changed, newestOrder)
-            ]
-          )
+          Object.entries(groupBy(messages, 'threadId')).map(update)
         );
         const news = messages
           .filter(({ order, read }) => order > newestOrder && !read)

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +14,7 @@ import { size, space, themedStyles } from '../../theme';
  * A tap retries a failed message. On any other it opens the menu, as a long
  * press and a right click do, which gives keys and screen readers a way there.
  */
-export const MessageBubble = memo(({ message, showsSender, onOpenMenu }) => {
+export const MessageBubble = ({ message, showsSender, onOpenMenu }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const nameOf = useNameOf();
@@ -72,7 +71,7 @@ export const MessageBubble = memo(({ message, showsSender, onOpenMenu }) => {
       </Touchable>
     </View>
   );
-});
+};
 
 const useStyles = themedStyles(colors => ({
   ownSide: { alignItems: 'flex-end' },

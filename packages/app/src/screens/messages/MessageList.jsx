@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,7 +28,7 @@ const isNearTheEnd = ({ contentOffset, contentSize, layoutMeasurement }) =>
 
 // Headings are part of a message's row: the list keeps its place by the first
 // row in view, and a heading of its own would go when an earlier page came.
-const MessageRow = ({ item, isGroup, firstUnreadId, onOpenMenu }) => {
+const MessageRow = memo(({ item, isGroup, firstUnreadId, onOpenMenu }) => {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   return (
@@ -51,7 +52,7 @@ const MessageRow = ({ item, isGroup, firstUnreadId, onOpenMenu }) => {
       />
     </View>
   );
-};
+}, isEqual);
 
 export const MessageList = ({ threadId, rows, isGroup, earlier }) => {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import { ThreadHeader } from './ThreadHeader';
 import { useOwnId } from './names';
 import { useOnDemand } from './useOnDemand';
 import { EmptyState } from '../../components/Notices';
+import { isNewThread } from '../../rules/mailbox';
 import { messageRows } from '../../rules/messageRows';
 import { useMailbox } from '../../store/mailbox';
 import { useOutbox } from '../../store/outbox';
@@ -33,10 +34,7 @@ const Conversation = ({ id, isGroup }) => {
   const open = useMailbox(state => state.open);
   const loadEarlier = useMailbox(state => state.loadEarlier);
   const history = useMailbox(state => state.histories[id]);
-  const isNew = useMailbox(
-    ({ cursor, floors, threads }) =>
-      cursor !== null && floors.all === 0 && !(id in threads)
-  );
+  const isNew = useMailbox(state => isNewThread(state, id));
   const unsent = useOutbox(
     useShallow(({ messages }) => messages.filter(it => it.threadId === id))
   );
@@ -48,7 +46,7 @@ const Conversation = ({ id, isGroup }) => {
     useCallback(() => loadEarlier(id), [loadEarlier, id]),
     {
       hasMore: history === null ? !isNew : Boolean(history?.more),
-      isWanted: !history?.messages.length
+      count: history?.messages.length ?? 0
     }
   );
   useEffect(() => open(id), [open, id]);

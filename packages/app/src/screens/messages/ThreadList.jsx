@@ -70,7 +70,7 @@ export const ThreadList = ({ categoryId, selectedId, onOpen }) => {
       () => loadMoreThreads(categoryId),
       [loadMoreThreads, categoryId]
     ),
-    { hasMore: floor > 0, isWanted: rows.length === 0 }
+    { hasMore: floor > 0, count: rows.length }
   );
   return (
     <RowList

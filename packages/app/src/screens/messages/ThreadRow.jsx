@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,7 +33,7 @@ const UnreadDot = ({ count }) => (
   </Caption>
 );
 
-export const ThreadRow = ({ item, selectedId, onOpen }) => {
+export const ThreadRow = memo(({ item, selectedId, onOpen }) => {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const { id, recipientIds, message, unreadCount } = item;
@@ -72,7 +74,7 @@ export const ThreadRow = ({ item, selectedId, onOpen }) => {
       </Caption>
     </ListRow>
   );
-};
+}, isEqual);
 
 const useStyles = themedStyles(colors => ({
   side: { alignItems: 'flex-end', gap: 3 },
