@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures.js';
-import { button, connectCall, openTab } from '../support/screens.js';
+import { button, connectCall, openTab, toggle } from '../support/screens.js';
 
 test('the Directory shows who is free, and nothing while the server is away', async ({
   openApp,
@@ -25,4 +25,8 @@ test('the Directory shows who is free, and nothing while the server is away', as
 
   await button(hers, 'End').click();
   await expectHer('Available');
+
+  await button(hers, 'Settings').click();
+  await toggle(hers, 'Do not disturb');
+  await expectHer('Do not disturb');
 });
