@@ -83,6 +83,7 @@ test('a locked phone holds a call, but asks for the PIN before anything more', a
   await act(() => runtime.lock.setState({ pinEnabled: true, isLocked: true }));
   for (const control of ['Transfer', 'Keypad', 'Record']) {
     await press(control);
+    await sees(/PIN$/);
     await press('Return to call, Dilnoza Karimova');
   }
   expect(session.recorder.getState().callIds).toEqual([]);

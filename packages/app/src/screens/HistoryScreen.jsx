@@ -10,14 +10,12 @@ import { ConfirmDialog } from '../components/Dialogs';
 import { EmptyState, FailedState, LoadingState } from '../components/Notices';
 import { SplitPanes } from '../components/Panes';
 import { RowList } from '../components/Rows';
-import { withDayHeadings } from '../rules/times';
+import { FILTERS, listCalls } from '../rules/historyList';
 import { useHistory } from '../store/history';
 import { space, useIsWide } from '../theme';
 
-const FILTERS = {
-  all: () => true,
-  missed: record => record.status === 'missed'
-};
+// FlashList lays out every item that it is given, so the list grows by pages.
+const PAGE_ROWS = 200;
 
 const rowType = item => (item.day ? 'day' : 'call');
 
@@ -28,10 +26,10 @@ export const HistoryScreen = ({ navigation }) => {
   const [filter, setFilter] = useState('all');
   const [selectedId, select] = useState(null);
   const [isClearing, setClearing] = useState(false);
+  const [count, setCount] = useState(PAGE_ROWS);
   const items = useMemo(
-    () =>
-      withDayHeadings(records.filter(FILTERS[filter]), row => row.startedAt),
-    [records, filter]
+    () => listCalls(records, filter, count),
+    [records, filter, count]
   );
 
   if (status === 'loading') return <LoadingState />;
@@ -61,6 +59,8 @@ export const HistoryScreen = ({ navigation }) => {
         items={items}
         Row={HistoryRow}
         getItemType={rowType}
+        onEndReachedThreshold={5}
+        onEndReached={() => items.length > count && setCount(count + PAGE_ROWS)}
         rowProps={{
           selectedId: isWide ? selectedId : null,
           onDelete: remove,

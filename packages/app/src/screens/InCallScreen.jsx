@@ -54,21 +54,21 @@ export const InCallScreen = ({ call, other }) => {
           <SecondCall call={call} other={other} behindPin={behindPin} />
         )}
         <RecordingBanner call={call} />
-        <View style={styles.middle}>
+        <View style={styles.party}>
           <CallParty call={call} portraitSize={showsKeypad ? 0 : portraitSize}>
             <CallStatus call={call} />
           </CallParty>
-          {showsKeypad ? (
-            <ToneKeypad call={call} />
-          ) : (
-            <CallControls
-              call={call}
-              behindPin={behindPin}
-              onKeypad={() => setPanel('keypad')}
-              onTransfer={() => setPanel('transfer')}
-            />
-          )}
         </View>
+        {showsKeypad ? (
+          <ToneKeypad call={call} />
+        ) : (
+          <CallControls
+            call={call}
+            behindPin={behindPin}
+            onKeypad={() => setPanel('keypad')}
+            onTransfer={() => setPanel('transfer')}
+          />
+        )}
       </Column>
       <View style={styles.bottom}>
         <View style={styles.side} />
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.tight
   },
   column: { flexGrow: 1, paddingVertical: 0, gap: space.near },
-  middle: { flexGrow: 1, justifyContent: 'space-evenly', gap: space.near },
+  party: { flexGrow: 1, justifyContent: 'center' },
   bottom: {
     width: '100%',
     maxWidth: size.form,

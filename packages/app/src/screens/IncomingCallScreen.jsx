@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { IconButton } from '../components/Controls';
 import { HandsetKey } from '../components/Keys';
 import { Column, Page } from '../components/Panes';
 import { Body, Caption } from '../components/Typography';
+import { useBackKey } from '../components/useBackKey';
 import { useCalls } from '../store/calls';
 
 /** `current` is the call that the user is in already, if any. */
@@ -15,6 +17,8 @@ export const IncomingCallScreen = ({ call, current }) => {
   const { t } = useTranslation();
   const answer = useCalls(state => state.answer);
   const hangup = useCalls(state => state.hangup);
+  // Back must not close the screens that are hidden under this one.
+  useBackKey(noop);
   return (
     <Page>
       <Column style={styles.column}>

@@ -68,7 +68,7 @@ export const RecordingsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const status = useRecordings(state => state.status);
   const load = useRecordings(state => state.load);
-  useStopOnLeaving(route.key);
+  useStopOnLeaving();
   return (
     <Page>
       <TitleHeader title={t('recordings.title')} onBack={navigation.goBack} />

@@ -32,8 +32,9 @@ export const createRecordings = ({ list, files, newId, onLink, onFailure }) =>
     const load = async () => {
       const recordings = await list.load();
       show(recordings);
-      for (const recording of recordings) {
-        if (recording.durationSec === 0) await settle(recording);
+      for (const recording of recordings.filter(it => it.durationSec === 0)) {
+        // On a full disk the list must still open, so that room can be made.
+        await settle(recording).catch(onFailure);
       }
     };
 

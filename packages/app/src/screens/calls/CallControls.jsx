@@ -69,7 +69,13 @@ export const CallControls = ({ call, behindPin, onKeypad, onTransfer }) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.near },
+  // Room for captions of two lines, so that no key moves when one changes.
+  controls: {
+    minHeight: 210,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.near
+  },
   ring: {
     padding: 4,
     borderWidth: 2,

@@ -47,7 +47,7 @@ export const CallDetails = ({ id, onDeleted }) => {
         </Caption>
         <CallFacts record={record} />
       </CallParty>
-      {record.recordingId && <CallRecording id={record.recordingId} />}
+      {record.recordingId && <CallRecording key={id} id={record.recordingId} />}
       <View style={{ gap: space.near }}>
         {record.remoteNumber !== '' && (
           <ActionButton

@@ -17,7 +17,7 @@ export const CallRecording = ({ id }) => {
   const recording = useRecordings(state =>
     state.recordings.find(row => row.id === id)
   );
-  useStopOnLeaving(id);
+  useStopOnLeaving();
   if (!recording) return null;
   return (
     <View style={{ gap: space.tight }}>

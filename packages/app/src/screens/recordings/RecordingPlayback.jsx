@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/Controls';
+import { useIsConcealed } from '../../components/Panes';
 import { SeekBar } from '../../components/SeekBar';
 import { Caption } from '../../components/Typography';
 import { formatDuration } from '../../rules/times';
@@ -11,11 +12,12 @@ import { useIsInCall } from '../../store/calls';
 import { usePlayback } from '../../store/playback';
 import { size, space, themedStyles } from '../../theme';
 
-/** Stops the sound when the user leaves the screen, or `subject` changes. */
-export const useStopOnLeaving = subject => {
+/** Stops the sound when the user leaves the screen, or the lock covers it. */
+export const useStopOnLeaving = () => {
+  const isConcealed = useIsConcealed();
   const stop = usePlayback(state => state.stop);
   useFocusEffect(
-    useCallback(() => (subject ? stop : undefined), [stop, subject])
+    useCallback(() => (isConcealed ? undefined : stop), [isConcealed, stop])
   );
 };
 
