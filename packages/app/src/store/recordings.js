@@ -60,16 +60,15 @@ export const createRecordings = ({ list, files, newId, onLink, onFailure }) =>
     };
 
     const append = async (begun, samples) => {
-      const isWritten = await begun
+      const fault = await begun
         .then(({ filePath }) => files.append(filePath, samples))
-        .then(
-          () => true,
-          () => false
-        );
-      if ((await files.freeBytes()) < BYTES_TO_GO_ON) {
-        throw new Refusal('recording_disk_full');
-      }
-      if (!isWritten) throw new Refusal('recording_failed');
+        .catch(error => error);
+      // A browser may report more room than it has.
+      const isFull =
+        fault?.name === 'QuotaExceededError' ||
+        (await files.freeBytes()) < BYTES_TO_GO_ON;
+      if (isFull) throw new Refusal('recording_disk_full');
+      if (fault) throw new Refusal('recording_failed');
     };
 
     return {
