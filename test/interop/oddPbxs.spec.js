@@ -17,20 +17,25 @@ test('an announcement is heard before the call is refused', async ({
   expect(await network.mediaLegs()).toBe(0);
 });
 
-test('a call is heard when another branch answers after early media', async ({
-  network,
-  softphone,
-  others
-}) => {
-  const pbx = await others.sipp('otherBranchAnswers');
-  const aziz = await softphone('2040');
-  const id = await aziz.do('call', '2900');
-  await aziz.expectCall(id, { state: 'active' });
-  await expectToHear(aziz.page, SIPP_HERTZ);
-  await aziz.do('hangup', id);
-  await pbx.expectSuccess();
-  expect(await network.mediaLegs()).toBe(0);
-});
+for (const [scenario, when] of [
+  ['otherBranchAnswers', 'another branch answers after early media'],
+  ['twoAnswers', 'two branches answer at once']
+]) {
+  test(`a call is heard when ${when}`, async ({
+    network,
+    softphone,
+    others
+  }) => {
+    const pbx = await others.sipp(scenario);
+    const aziz = await softphone('2040');
+    const id = await aziz.do('call', '2900');
+    await aziz.expectCall(id, { state: 'active' });
+    await expectToHear(aziz.page, SIPP_HERTZ);
+    await aziz.do('hangup', id);
+    await pbx.expectSuccess();
+    expect(await network.mediaLegs()).toBe(0);
+  });
+}
 
 test('a PBX that calls without SDP and lacks RFC 4733 has audio and keys', async ({
   softphone,

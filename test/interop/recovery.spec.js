@@ -66,3 +66,20 @@ test('a call that ended while the connection was down ends here too', async ({
   await aziz.expectCall(id, { state: 'ended' });
   await expect.poll(network.mediaLegs).toBe(0);
 });
+
+test('a call outlives a restart of the whole gateway', async ({
+  network,
+  softphone,
+  deskPhone
+}) => {
+  const aziz = await softphone('2040');
+  const id = await aziz.connectTo(deskPhone);
+  await network.stop('gateway', 'rtpengine');
+  await aziz.expectCall(id, { reconnecting: true });
+
+  await network.start('rtpengine', 'gateway');
+  await aziz.expectCall(id, { reconnecting: false, state: 'active' });
+  await expectAudioBothWays(aziz, deskPhone);
+  deskPhone.hangUp();
+  await aziz.expectCall(id, { endReason: 'remote' });
+});

@@ -2,10 +2,10 @@
 <!-- Pings the app, calls it as [caller], and gives up once it rings. -->
 <scenario name="callGivenUp">
   <send><![CDATA[
-    OPTIONS sip:[app]@[remote_ip]:[remote_port] SIP/2.0
+    OPTIONS sip:[app]@[gateway] SIP/2.0
     Via: SIP/2.0/UDP [local_ip]:[local_port];branch=z9hG4bK-[pid]-ping
     From: <sip:2900@[local_ip]>;tag=pbx
-    To: <sip:[app]@[remote_ip]:[remote_port]>
+    To: <sip:[app]@[gateway]>
     Call-ID: [call_id]
     CSeq: 1 OPTIONS
     Max-Forwards: 70
@@ -14,10 +14,10 @@
   ]]></send>
   <recv response="200"/>
   <send><![CDATA[
-    INVITE sip:[app]@[remote_ip]:[remote_port] SIP/2.0
+    INVITE sip:[app]@[gateway] SIP/2.0
     Via: SIP/2.0/UDP [local_ip]:[local_port];branch=z9hG4bK-[pid]-call
     From: [caller];tag=pbx
-    To: <sip:[app]@[remote_ip]:[remote_port]>
+    To: <sip:[app]@[gateway]>
     Call-ID: [call_id]
     CSeq: 2 INVITE
     Max-Forwards: 70
@@ -35,10 +35,10 @@
   <recv response="100" optional="true"/>
   <recv response="180"/>
   <send><![CDATA[
-    CANCEL sip:[app]@[remote_ip]:[remote_port] SIP/2.0
+    CANCEL sip:[app]@[gateway] SIP/2.0
     Via: SIP/2.0/UDP [local_ip]:[local_port];branch=z9hG4bK-[pid]-call
     From: [caller];tag=pbx
-    To: <sip:[app]@[remote_ip]:[remote_port]>
+    To: <sip:[app]@[gateway]>
     Call-ID: [call_id]
     CSeq: 2 CANCEL
     Max-Forwards: 70
@@ -49,7 +49,7 @@
   <recv response="200" optional="true"/>
   <recv response="487"/>
   <send><![CDATA[
-    ACK sip:[app]@[remote_ip]:[remote_port] SIP/2.0
+    ACK sip:[app]@[gateway] SIP/2.0
     Via: SIP/2.0/UDP [local_ip]:[local_port];branch=z9hG4bK-[pid]-call
     From: [caller];tag=pbx
     [last_To:]

@@ -2,10 +2,10 @@
 <!-- Calls without SDP, plays a tone, and takes the keys 1 and # by INFO alone. -->
 <scenario name="lateOffer">
   <send><![CDATA[
-    INVITE sip:[app]@[remote_ip]:[remote_port] SIP/2.0
+    INVITE sip:[app]@[gateway] SIP/2.0
     Via: SIP/2.0/UDP [local_ip]:[local_port];branch=z9hG4bK-[pid]-call
     From: <sip:2900@[local_ip]>;tag=pbx
-    To: <sip:[app]@[remote_ip]:[remote_port]>
+    To: <sip:[app]@[gateway]>
     Call-ID: [call_id]
     CSeq: 1 INVITE
     Max-Forwards: 70
@@ -42,7 +42,6 @@
   <send><![CDATA[
     SIP/2.0 200 OK
     [last_Via:]
-    [last_Record-Route:]
     [last_From:]
     [last_To:]
     [last_Call-ID:]
@@ -56,7 +55,6 @@
   <send><![CDATA[
     SIP/2.0 200 OK
     [last_Via:]
-    [last_Record-Route:]
     [last_From:]
     [last_To:]
     [last_Call-ID:]
@@ -69,7 +67,7 @@
     Via: SIP/2.0/UDP [local_ip]:[local_port];branch=z9hG4bK-[pid]-bye
     [routes]
     From: <sip:2900@[local_ip]>;tag=pbx
-    To: <sip:[app]@[remote_ip]:[remote_port]>[peer_tag_param]
+    To: <sip:[app]@[gateway]>[peer_tag_param]
     Call-ID: [call_id]
     CSeq: 2 BYE
     Max-Forwards: 70

@@ -47,7 +47,6 @@
   <send><![CDATA[
     SIP/2.0 200 OK
     [last_Via:]
-    [last_Record-Route:]
     [last_From:]
     [last_To:]
     [last_Call-ID:]

@@ -2,10 +2,10 @@
 <!-- Calls a phone that has unregistered. -->
 <scenario name="staleBinding">
   <send><![CDATA[
-    INVITE sip:[app]@[remote_ip]:[remote_port] SIP/2.0
+    INVITE sip:[app]@[gateway] SIP/2.0
     Via: SIP/2.0/UDP [local_ip]:[local_port];branch=z9hG4bK-[pid]-call
     From: <sip:2900@[local_ip]>;tag=pbx
-    To: <sip:[app]@[remote_ip]:[remote_port]>
+    To: <sip:[app]@[gateway]>
     Call-ID: [call_id]
     CSeq: 1 INVITE
     Max-Forwards: 70
@@ -23,7 +23,7 @@
   <recv response="100" optional="true"/>
   <recv response="480"/>
   <send><![CDATA[
-    ACK sip:[app]@[remote_ip]:[remote_port] SIP/2.0
+    ACK sip:[app]@[gateway] SIP/2.0
     Via: SIP/2.0/UDP [local_ip]:[local_port];branch=z9hG4bK-[pid]-call
     From: <sip:2900@[local_ip]>;tag=pbx
     [last_To:]

@@ -2,10 +2,10 @@
 <!-- Tells of 5 new messages unasked, as Asterisk does. -->
 <scenario name="unsolicitedNotify">
   <send><![CDATA[
-    NOTIFY sip:[app]@[remote_ip]:[remote_port] SIP/2.0
+    NOTIFY sip:[app]@[gateway] SIP/2.0
     Via: SIP/2.0/UDP [local_ip]:[local_port];branch=z9hG4bK-[pid]-call
     From: <sip:2900@[local_ip]>;tag=pbx
-    To: <sip:[app]@[remote_ip]:[remote_port]>
+    To: <sip:[app]@[gateway]>
     Call-ID: [call_id]
     CSeq: 1 NOTIFY
     Max-Forwards: 70

@@ -11,8 +11,8 @@ export const SIPP_HERTZ = 1000;
 const PERIOD = Buffer.from('1e0b0b1e9e8b8b9e', 'hex');
 
 /**
- * Plays one of scenarios/ once, as the PBX: what it begins goes straight to the
- * gateway. `values` fill the scenario's own [keywords].
+ * Plays one of scenarios/ once, on the PBX's trunk. `values` fill the scenario's
+ * own [keywords].
  */
 export const startSipp = (scenario, ports, values = {}) => {
   const file = new URL(`../scenarios/${scenario}.xml`, import.meta.url);
@@ -25,8 +25,9 @@ export const startSipp = (scenario, ports, values = {}) => {
       ['-trace_msg', '-message_file', 'messages.log'],
       ['-i', '127.0.0.1', '-p', ports.trunk, '-bind_local'],
       ['-mi', '127.0.0.1', '-ci', '127.0.0.1'],
+      ['-key', 'gateway', `127.0.0.1:${ports.gateway}`],
       ...Object.entries(values).map(entry => ['-key', ...entry]),
-      `127.0.0.1:${ports.gateway}`
+      `127.0.0.1:${ports.pbx}`
     ].flat(),
     { cwd }
   );
