@@ -78,6 +78,11 @@ test.each([
     'in the background',
     ({ adapters }, isAway) => act(async () => adapters.foreground.set(!isAway))
   ],
+  [
+    'under the lock',
+    ({ runtime }, isLocked) =>
+      act(async () => runtime.lock.setState({ isLocked }))
+  ],
   ['under a call', (_, isAway) => press(isAway ? 'Call' : 'End')]
 ])('an open thread is not marked read %s', async (_, setAway) => {
   const world = await renderApp();

@@ -4,16 +4,8 @@ import { MESSAGE_EVENTS } from '@jarang/shared/messages.js';
 const MOST_CATCH_UP_PAGES = 10;
 
 /** What the app asks of the server about messages (docs/api-messages.md). */
-export const createMessageServer = ({ api, realtime, isOpen }) => ({
+export const createMessageServer = ({ api, realtime }) => ({
   isConnected: realtime.isConnected,
-
-  /** Never resolves once the user has signed out. */
-  whenConnected: () =>
-    new Promise(resolve => {
-      const check = () => isOpen() && realtime.isConnected() && resolve(stop());
-      const stop = realtime.on('connect', check);
-      check();
-    }),
 
   /** Later tries go by HTTP, since the socket may be what failed. */
   send: ({ id, recipientIds, body, forwardedFromId, tries }) => {

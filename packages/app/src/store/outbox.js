@@ -20,6 +20,7 @@ const isWorthRetrying = ({ error: { status } }) =>
  */
 export const createOutbox = ({
   server,
+  whenOnline,
   rows,
   userId,
   newId,
@@ -47,7 +48,7 @@ export const createOutbox = ({
       };
 
       const tryOnce = async id => {
-        await server.whenConnected();
+        await whenOnline();
         // Catching up may have shown that an earlier try got through.
         if (!find(id)) return;
         update(id, { tries: find(id).tries + 1 });

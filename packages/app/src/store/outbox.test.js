@@ -60,6 +60,22 @@ test('what was written offline over several starts goes out in order', async () 
   expect(await app.read(threadIdOf([aziz.id, dilnoza.id]), 60)).toEqual(bodies);
 });
 
+test('time without a network uses no try, though the socket looks connected', async () => {
+  const { aziz, dilnoza } = office;
+  const app = startMessagingApp(office, aziz);
+  await app.connect();
+  app.device.network.set(false);
+  await write(app, dilnoza, 'Liftdaman');
+  expect(await bodiesOf(dilnoza)).toEqual([]);
+  expect(app.outbox.getState().messages).toMatchObject([
+    { state: 'sending', tries: 0 }
+  ]);
+
+  app.device.network.set(true);
+  await emptied(app);
+  expect(await bodiesOf(dilnoza)).toEqual(['Liftdaman']);
+});
+
 test('a message that can never go fails at once, holds up no other, and is kept', async () => {
   const { aziz, dilnoza } = office;
   const nobody = { id: '00000000-0000-4000-8000-00000000dead' };

@@ -6,6 +6,7 @@ import random from 'lodash/random';
 import { openKeyedRows } from '../services/keyedRows';
 import { openMailboxCache } from '../services/mailboxCache';
 import { createMessageServer } from '../services/messageServer';
+import { watchOnline } from '../services/online';
 import { createDrafts } from '../store/drafts';
 import { createMailbox } from '../store/mailbox';
 import { createMessageList } from '../store/messageLists';
@@ -56,6 +57,7 @@ export const wireMessages = (session, { adapters, notices }) => {
 
   const outbox = createOutbox({
     server,
+    whenOnline: watchOnline(session, adapters.network),
     rows: openKeyedRows(session.storage, 'messages/outbox'),
     userId: session.account.getState().id,
     newId: adapters.newId,
