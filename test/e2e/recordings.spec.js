@@ -4,7 +4,8 @@ import {
   button,
   connectCall,
   historyRows,
-  openTab
+  openTab,
+  status
 } from '../support/screens.js';
 import { secondsOfTone } from '../support/tones.js';
 
@@ -31,8 +32,9 @@ const secondsOnTimer = async page => {
 };
 
 /** Aziz calls Dilnoza and records for about this long. */
-const recordCall = async (openApp, { aziz, dilnoza }, seconds) => {
+const recordCall = async (openApp, { aziz, dilnoza }, seconds, beforeCall) => {
   const [page, callee] = await Promise.all([openApp(aziz), openApp(dilnoza)]);
+  await beforeCall?.();
   await connectCall(page, callee, dilnoza.extension);
   await button(page, 'Record').click();
   await expect(alert(page, 'This call is being recorded')).toBeVisible();
@@ -91,4 +93,27 @@ test('a page that dies in a call keeps what it had recorded', async ({
   ).toBeVisible();
   const sound = await playAndDecode(page);
   expect(secondsOfTone(sound, organisation.dilnoza.hertz)).toBeGreaterThan(0.2);
+});
+
+test('recording needs no server, and full storage stops it but not the call', async ({
+  openApp,
+  organisation
+}) => {
+  const { server } = organisation;
+  const { page } = await recordCall(openApp, organisation, 4, server.stop);
+  // Chromium goes on writing when its quota is lowered under an open database.
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (value instanceof Blob)
+        throw new DOMException('', 'QuotaExceededError');
+      return put.call(this, value, key);
+    };
+  });
+  await expect(alert(page, 'Storage is full')).toBeVisible();
+  await expect(status(page, 'Active')).toBeVisible();
+
+  await button(page, 'End').click();
+  await openTab(page, 'History');
+  await expect(historyRows(page)).toHaveAccessibleName(/Answered.*Recorded/);
 });
