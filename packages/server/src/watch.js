@@ -5,10 +5,12 @@ const EVERY_MS = 750;
 
 const watchDirectory = ({ db, io }) => {
   let known = null;
+  // Phones that have this version then need no request when they reconnect.
+  io.on('connection', socket => socket.emit('directory:changed', known));
   return async () => {
-    const { version } = await latestVersion(db);
-    if (known !== null && version !== known) io.local.emit('directory:changed');
-    known = version;
+    const { mark } = await latestVersion(db);
+    if (mark !== known) io.local.emit('directory:changed', mark);
+    known = mark;
   };
 };
 

@@ -31,19 +31,19 @@ export const PillHeader = ({ name, detail, status, statusColor, children }) => {
   );
 };
 
+export const BackButton = ({ onPress }) => {
+  const { t } = useTranslation();
+  return (
+    <IconButton icon="arrow-left" label={t('common.back')} onPress={onPress} />
+  );
+};
+
 /** The head of a screen or pane. `children` are its actions. */
 export const TitleHeader = ({ title, subtitle, onBack, children }) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      {onBack && (
-        <IconButton
-          icon="arrow-left"
-          label={t('common.back')}
-          onPress={onBack}
-        />
-      )}
+      {onBack && <BackButton onPress={onBack} />}
       <View style={styles.title}>
         <Title numberOfLines={2}>{title}</Title>
         {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 
 import { Body, Caption } from './Typography';
 import { size, space, themedStyles } from '../theme';
@@ -15,6 +15,8 @@ export const RowList = ({ items, Row, rowProps, empty, ...props }) =>
       data={items}
       keyExtractor={keyOf}
       keyboardShouldPersistTaps="handled"
+      // keyboardDismissMode would fire on a browser's automatic scrolls too.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       // Otherwise a new first row arrives out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <Row item={item} {...rowProps} />}

@@ -5,8 +5,10 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { Tabs } from './Tabs';
+import { screenLayout } from './screenLayout';
 import * as screens from '../screens';
 import { useDestination } from '../store/destination';
 import { useTheme } from '../theme';
@@ -27,6 +29,12 @@ const SCREENS = {
   TemplateEditor: screens.TemplateEditorScreen,
   Templates: screens.TemplatesScreen,
   Thread: screens.ThreadScreen
+};
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Otherwise a browser gives a covered list no height, and it loses its place.
+  presentation: Platform.select({ web: 'transparentModal' })
 };
 
 const navigationTheme = ({ isDark, colors }) => ({
@@ -61,7 +69,7 @@ export const Stack = () => {
       theme={useMemo(() => navigationTheme(theme), [theme])}
       documentTitle={{ enabled: false }}
     >
-      <Navigator screenOptions={{ headerShown: false }}>
+      <Navigator screenLayout={screenLayout} screenOptions={SCREEN_OPTIONS}>
         {Object.entries(SCREENS).map(([name, component]) => (
           <Screen key={name} name={name} component={component} />
         ))}

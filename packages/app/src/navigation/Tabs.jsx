@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AccountHeader } from './AccountHeader';
-import { Concealable, Page } from '../components/Panes';
+import { screenLayout } from './screenLayout';
+import { Page } from '../components/Panes';
 import { TabBar } from '../components/TabBar';
 import {
   ContactsScreen,
@@ -43,20 +43,13 @@ const AppTabBar = ({ state, navigation }) => {
   );
 };
 
-// In a browser the tabs behind would still take the keyboard's focus.
-const TabPage = ({ children }) => (
-  <Concealable isConcealed={!useIsFocused()} staysDrawn>
-    {children}
-  </Concealable>
-);
-
 export const Tabs = ({ navigation }) => (
   <Page edges={['top', 'left', 'right']} avoidsKeyboard={false}>
     <AccountHeader onOpenSettings={() => navigation.navigate('Preferences')} />
     <MicrophoneBanner />
     <Navigator
       tabBar={props => <AppTabBar {...props} />}
-      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ name, component }) => (

@@ -48,11 +48,11 @@ export const wirePush = (session, { adapters }) => {
   const { callEngine, newId, pushChannel } = adapters;
   const { api, realtime } = session;
   const seen = openSeenCalls(session.storage);
-  const timers = new Map();
+  const awaited = new Map();
 
   const stopWaiting = callId => {
-    clearTimeout(timers.get(callId));
-    timers.delete(callId);
+    clearTimeout(awaited.get(callId)?.timer);
+    awaited.delete(callId);
   };
 
   const conclude = async pushed => {
@@ -71,12 +71,21 @@ export const wirePush = (session, { adapters }) => {
     const { callId, state, ageMs } = pushed;
     const isHeld = state === 'ringing' && ageMs < GIVE_UP_MS;
     if (!isHeld || seen.has(callId)) return conclude(pushed);
-    if (timers.has(callId)) return;
-    timers.set(callId, setTimeout(conclude, GIVE_UP_MS - ageMs, pushed));
+    if (awaited.has(callId)) return;
+    const timer = setTimeout(conclude, GIVE_UP_MS - ageMs, pushed);
+    awaited.set(callId, { ...pushed, timer });
+    session.calls.getState().calls.forEach(noteCall);
     callEngine.wake();
   };
 
-  const noteCall = call => call.direction === 'in' && seen.add(call.id);
+  const noteCall = call => {
+    if (call.direction !== 'in') return;
+    seen.add(call.id);
+    // A dial plan cannot know the Call-ID, so its report matches by the caller.
+    for (const { callId, remoteNumber } of awaited.values()) {
+      if (remoteNumber === call.remoteNumber) seen.add(callId);
+    }
+  };
 
   session.onClose(
     callEngine.on('incoming', noteCall),
@@ -84,6 +93,6 @@ export const wirePush = (session, { adapters }) => {
     pushChannel.onCall(onCall),
     pushChannel.onMessage(realtime.connect),
     pushChannel.register({ token: newId(), api, realtime }),
-    () => timers.forEach(clearTimeout)
+    () => [...awaited.keys()].forEach(stopWaiting)
   );
 };

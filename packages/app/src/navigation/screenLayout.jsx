@@ -1,0 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import { Concealable } from '../components/Panes';
+
+const WhileFocused = ({ children }) => (
+  <Concealable isConcealed={!useIsFocused()} staysDrawn>
+    {children}
+  </Concealable>
+);
+
+/** In a browser the screens behind would still take the keyboard's focus. */
+export const screenLayout = ({ children }) => (
+  <WhileFocused>{children}</WhileFocused>
+);
