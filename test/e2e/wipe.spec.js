@@ -104,6 +104,7 @@ test('on a shared device nothing of the last user shows, rings or is sent', asyn
   await field(page, 'Message').fill('Never sent');
   await button(page, 'Send').click();
   await button(page, 'Back').click();
+  await button(page, 'Back').click();
   await signOut(page);
   await expectWiped(page);
 

@@ -1,4 +1,5 @@
-import { mkdtempSync, writeFileSync } from 'node:fs';
+import once from 'lodash/once.js';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
@@ -6,8 +7,13 @@ import { synthesizeWav } from '@jarang/shared/wav.js';
 
 const WINDOW_S = 0.05;
 
-export const scratchFolder = () =>
-  mkdtempSync(path.join(os.tmpdir(), 'jarang-'));
+const scratchRoot = once(() => {
+  const root = mkdtempSync(path.join(os.tmpdir(), 'jarang-'));
+  process.on('exit', () => rmSync(root, { recursive: true, force: true }));
+  return root;
+});
+
+export const scratchFolder = () => mkdtempSync(scratchRoot() + path.sep);
 
 /** Pulsed, because noise suppression takes a steady tone for noise. */
 export const writeToneFile = (
