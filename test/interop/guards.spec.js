@@ -80,6 +80,20 @@ test('a registered client cannot pose as someone else', async ({
   expect(await network.mediaLegs()).toBe(0);
 });
 
+test('ten wrong secrets shut out that extension, and no other', async ({
+  network
+}) => {
+  const client = await connectRawClient(network);
+  const register = details =>
+    client.askWithSecret({ method: 'REGISTER', ...details });
+  for (let guess = 0; guess < 10; guess++) {
+    expect(await register({ secret: `guess-${guess}` })).toBe(401);
+    expect(await register({ from: '2045' })).toBe(200);
+  }
+  expect(await register()).toBe(503);
+  expect(await register({ from: '2045' })).toBe(200);
+});
+
 test.describe('with a PBX that trusts the gateway’s address', () => {
   test.use({ pbxSettings: { TRUSTS_EVERYONE: '1' } });
 

@@ -37,6 +37,20 @@ for (const [scenario, when] of [
   });
 }
 
+test('a call is still heard after the PBX refuses to hold it', async ({
+  softphone,
+  others
+}) => {
+  const pbx = await others.sipp('refusedHold');
+  const aziz = await softphone('2040');
+  const id = await aziz.do('call', '2900');
+  await aziz.expectCall(id, { state: 'active' });
+  await expect(aziz.do('hold', id, true)).rejects.toThrow('hold_failed');
+  await expectToHear(aziz.page, SIPP_HERTZ);
+  await aziz.do('hangup', id);
+  await pbx.expectSuccess();
+});
+
 test('a PBX that calls without SDP and lacks RFC 4733 has audio and keys', async ({
   softphone,
   others

@@ -10,10 +10,13 @@ const md5 = (...parts) =>
 
 const statusOf = reply => Number(/^SIP\/2.0 (\d+)/.exec(reply)?.[1]);
 
-const credentials = (challenge, { method, uri, from }) => {
+const credentials = (
+  challenge,
+  { method, uri, from, secret = `secret-${from}` }
+) => {
   const [, realm, nonce] = /realm="(.*?)", nonce="(.*?)"/.exec(challenge);
-  const secret = md5(from, realm, `secret-${from}`);
-  const response = md5(secret, nonce, '00000001:c:auth', md5(method, uri));
+  const key = md5(from, realm, secret);
+  const response = md5(key, nonce, '00000001:c:auth', md5(method, uri));
   const header = statusOf(challenge) === 407 ? 'Proxy-' : '';
   return `${header}Authorization: Digest username="${from}", realm="${realm}", nonce="${nonce}", uri="${uri}", response="${response}", qop=auth, nc=00000001, cnonce="c"`;
 };
