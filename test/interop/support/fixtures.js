@@ -65,7 +65,8 @@ export const test = base.extend({
     }),
 
   /** Starts other makers' programs on the PBX, and ends them with the test. */
-  others: async ({ network: { ports, pbx } }, provide, testInfo) => {
+  others: async ({ network: { ports } }, provide, testInfo) => {
+    const pbx = `sip:127.0.0.1:${ports.pbx};transport=udp`;
     const started = [];
     const keep = async starting => started[started.push(await starting) - 1];
     const phone = start => extension =>
