@@ -8,7 +8,7 @@ const watchDirectory = ({ db, io }) => {
   // Phones that have this version then need no request when they reconnect.
   io.on('connection', socket => socket.emit('directory:changed', known));
   return async () => {
-    const { mark } = await latestVersion(db);
+    const mark = (await latestVersion(db))?.mark ?? null;
     if (mark !== known) io.local.emit('directory:changed', mark);
     known = mark;
   };
