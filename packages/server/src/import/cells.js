@@ -19,6 +19,7 @@ const PHONE_LABEL =
 const EXTENSION_SUFFIX =
   /\(?(?<!\p{L})(?:x|ext|доб|вн|внутр|ichki|ички)[.: ]*(\d[\d-]*)\)?/giu;
 const BRACKETED_EXTENSION = /(?<=\d) ?\((\d{2,6})\)(?= ?(?:$|[,;]))/g;
+const PLAIN_NUMBERS = /^\+?\d+(?:, \+\d+)*$/;
 // The 68 of "233-45-67/68" is a second line or an extension.
 const SHORTENED = /(?:\d[ -]?){7}[,/] ?\d\d ?(?:$|[,;/])/;
 
@@ -58,6 +59,7 @@ const splitAtSpaces = text =>
 
 /** The numbers in one cell, each still as it was written. */
 export const splitNumbers = (cell = '') => {
+  if (PLAIN_NUMBERS.test(cell)) return cell.split(', ');
   const text = cleanCell(cell.normalize('NFKC').trim().replaceAll('\n', ';'));
   const numbers = wholeNumber(text);
   if (SHORTENED.test(numbers)) {

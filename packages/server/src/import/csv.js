@@ -66,6 +66,7 @@ export const readCsv = (bytes, { encoding = 'utf-8', choices }) => {
   const text = decode(bytes, encoding).replace(/\r\n?/g, '\n');
   const head = text.slice(0, HEAD_LENGTH);
   const delimiter = maxBy(DELIMITERS, candidate => {
+    if (!head.includes(candidate)) return 0;
     const options = { delimiter: candidate, skip_records_with_error: true };
     return countFields(findTable(parseRows(head, options), choices));
   });

@@ -1,6 +1,8 @@
 // Decides which stored employee each row is about.
 import { stripNumber } from '@jarang/shared/numbers.js';
+import mapValues from 'lodash/mapValues.js';
 import memoize from 'lodash/memoize.js';
+import once from 'lodash/once.js';
 
 import { cleanCell } from './cells.js';
 
@@ -30,20 +32,23 @@ const createKeys = () => {
   };
 };
 
-/** `index.username(person)` gives the people who share that key with them. */
-const indexPeople = (people, keys) => {
-  const index = {};
-  for (const [name, keyOf] of Object.entries(keys)) {
-    const groups = new Map();
-    for (const person of people) {
-      const key = keyOf(person);
-      if (groups.has(key)) groups.get(key).push(person);
-      else if (key) groups.set(key, [person]);
-    }
-    index[name] = person => groups.get(keyOf(person)) ?? [];
+const groupPeople = (people, keyOf) => {
+  const groups = new Map();
+  for (const person of people) {
+    const key = keyOf(person);
+    if (groups.has(key)) groups.get(key).push(person);
+    else if (key) groups.set(key, [person]);
   }
-  return index;
+  return groups;
 };
+
+/** `index.username(person)` gives the people who share that key with them. */
+const indexPeople = (people, keys) =>
+  mapValues(keys, keyOf => {
+    // On first use: folding every name is slow, and usernames mostly suffice.
+    const groups = once(() => groupPeople(people, keyOf));
+    return person => (people.length > 0 && groups().get(keyOf(person))) || [];
+  });
 
 const hasIdentity = person =>
   Boolean(person.personnelNumber || person.username);

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import intersection from 'lodash/intersection.js';
+import partition from 'lodash/partition.js';
 import snakeCase from 'lodash/snakeCase.js';
 
 import { accounts } from '../accounts/tables.js';
@@ -41,43 +42,58 @@ export const selectEveryone = db =>
     .from(employees)
     .leftJoin(accounts, eq(accounts.id, employees.id));
 
-/**
- * Writes `fields` from each row and `common` to all. The rows travel as one
- * JSON value, which is far quicker than binding each cell.
- */
-const upsert = (tx, table, fields, rows, common = {}) => {
+const list = items => sql.join(items, sql`, `);
+const column = field => sql.identifier(snakeCase(field));
+
+/** The rows travel as one JSON value, far quicker than binding each cell. */
+const givenRows = (table, fields, changes) => {
   const own = ['id', ...fields];
-  const all = [...own, ...Object.keys(common)];
-  const list = items => sql.join(items, sql`, `);
-  const column = field => sql.identifier(snakeCase(field));
   const typed = field =>
     sql`${sql.identifier(field)} ${sql.raw(table[field].getSQLType())}`;
-  const renewed = field => sql`${column(field)} = excluded.${column(field)}`;
+  const rows = changes.map(({ after }) => after);
+  return sql`json_to_recordset(${JSON.stringify(rows, own)})
+    as given (${list(own.map(typed))})`;
+};
+
+const insertAll = (tx, table, fields, changes, common = {}) => {
+  const columns = ['id', ...fields, ...Object.keys(common)].map(column);
   return tx.execute(sql`
-    insert into ${table} (${list(all.map(column))})
+    insert into ${table} (${list(columns)})
     select ${list([sql`*`, ...Object.values(common)])}
-    from json_to_recordset(${JSON.stringify(rows, own)})
-      as (${list(own.map(typed))})
-    on conflict (id) do update set ${list(all.map(renewed))}`);
+    from ${givenRows(table, fields, changes)}`);
+};
+
+const updateAll = (tx, table, fields, changes, common) => {
+  const given = field => [field, sql`given.${sql.identifier(field)}`];
+  return tx
+    .update(table)
+    .set({ ...Object.fromEntries(fields.map(given)), ...common })
+    .from(givenRows(table, fields, changes))
+    .where(eq(table.id, sql`given.id`));
 };
 
 /** Phones hear only of changes to what they show. */
-const writeEmployees = (tx, changes, stamp) => {
+const writeEmployees = async (tx, changes, stamp) => {
   const shown = [...EMPLOYEE_FIELDS, 'username', 'disabled'];
-  const rows = changes
-    .filter(({ fields }) => fields.some(field => shown.includes(field)))
-    .map(({ after }) => after);
-  return upsert(tx, employees, EMPLOYEE_FIELDS, rows, stamp);
+  const [known, added] = partition(
+    changes.filter(({ fields }) => fields.some(field => shown.includes(field))),
+    'before'
+  );
+  await updateAll(tx, employees, EMPLOYEE_FIELDS, known, stamp);
+  await insertAll(tx, employees, EMPLOYEE_FIELDS, added, stamp);
 };
 
 /** Only what changed: accounts are also edited outside the directory's lock. */
 const writeAccounts = async (tx, changes) => {
-  for (const group of Object.values(groupBy(changes, 'fields'))) {
+  const [known, added] = partition(
+    changes.filter(({ after }) => after.username),
+    ({ before }) => before?.username
+  );
+  for (const group of Object.values(groupBy(known, 'fields'))) {
     const fields = intersection(group[0].fields, ACCOUNT_FIELDS);
-    if (fields.length === 0) continue;
-    const rows = group.map(({ after }) => after);
-    await upsert(tx, accounts, new Set(['username', ...fields]), rows);
+    if (fields.length > 0) await updateAll(tx, accounts, fields, group);
   }
+  await insertAll(tx, accounts, ACCOUNT_FIELDS, added);
 };
 
 export const writeChanges = async (tx, stamp, changes, onProgress) => {
