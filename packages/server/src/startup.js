@@ -12,8 +12,11 @@ const READ_ONLY = '25006';
 
 const refuse = message => new Refusal('invalid_settings', message);
 
-const explainMigrationFault = error => {
-  const { code, message } = withoutQuery(error);
+const explainFault = error => {
+  const { code, message, syscall } = withoutQuery(error);
+  if (syscall === 'open') {
+    throw refuse(`Check the files that DATABASE_URL names: ${message}`);
+  }
   if (code !== NO_PRIVILEGE && code !== READ_ONLY) throw error;
   throw refuse(
     `PostgreSQL refused (${message}). DATABASE_URL must name a writable database and the role that owns it.`
@@ -50,9 +53,7 @@ export const openCheckedDatabase = async (
   { databaseUrl, secretKey },
   { logger, acceptsAnyKey } = {}
 ) => {
-  const db = await openDatabase(databaseUrl, logger).catch(
-    explainMigrationFault
-  );
+  const db = await openDatabase(databaseUrl, logger).catch(explainFault);
   try {
     await requireUtf8(db);
     if (acceptsAnyKey || !(await isWrongKey(db, secretKey))) return db;
