@@ -1,8 +1,10 @@
 import { loadConfig } from '@jarang/server/src/config.js';
+import { openDatabase } from '@jarang/server/src/db/connect.js';
 import { randomBytes } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
-import { databaseUrl } from './database.js';
+import { claimDevDatabase, databaseUrl } from './database.js';
+import { provisionExtensions } from './pbx/secrets.js';
 import { PORTS } from './ports.js';
 
 const keyFile = new URL('.secret-key', import.meta.url);
@@ -14,7 +16,7 @@ const ownSecretKey = () => {
   return readFileSync(keyFile, 'utf8');
 };
 
-export const devConfig = () => ({
+const devConfig = () => ({
   ...loadConfig({
     DATABASE_URL: databaseUrl,
     SECRET_KEY: ownSecretKey(),
@@ -29,3 +31,12 @@ export const devConfig = () => ({
     host => `http://${host}:${PORTS.app}`
   )
 });
+
+/** Gives the settings, once the database is ours and its secrets fit our key. */
+export const prepareDevConfig = async () => {
+  await claimDevDatabase();
+  const config = devConfig();
+  const db = await openDatabase(databaseUrl);
+  await provisionExtensions({ db, config }).finally(() => db.$client.end());
+  return config;
+};

@@ -6,7 +6,6 @@ import net from 'node:net';
 
 import { startBundler } from './bundler.js';
 import { startColleague } from './colleague/index.js';
-import { claimDevDatabase } from './database.js';
 import { startPbx } from './pbx/index.js';
 import { reportCallsTo } from './pbx/reporter.js';
 import { provisionExtensions } from './pbx/secrets.js';
@@ -14,7 +13,7 @@ import { PORTS } from './ports.js';
 import { ECHO_EXTENSION, sampleLogins } from './sample/people.js';
 import { seedSampleOrganisation } from './sample/seed.js';
 import { printingSenders } from './senders.js';
-import { devConfig } from './settings.js';
+import { prepareDevConfig } from './settings.js';
 
 const SERVER_URL = `http://127.0.0.1:${PORTS.server}`;
 const PROVISION_EVERY_MS = 3000;
@@ -49,9 +48,8 @@ Dial ${ECHO_EXTENSION} to hear your own voice. Ctrl-C stops everything.
 
 const start = async () => {
   await Promise.all(Object.values(PORTS).map(requireFreePort));
-  await claimDevDatabase();
   const { services } = await startServer({
-    config: devConfig(),
+    config: await prepareDevConfig(),
     ...printingSenders
   });
   await seedSampleOrganisation(services);

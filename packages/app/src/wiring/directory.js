@@ -21,9 +21,15 @@ export const wireDirectory = (session, { notices }) => {
   load();
   refresh();
   bookmarks.getState().load();
+
+  // The server names its version on every connection, and on every change.
+  let heldMark = null;
   session.onClose(
-    realtime.on('connect', refresh),
-    realtime.on('directory:changed', refresh)
+    realtime.on('directory:changed', async mark => {
+      if (mark && mark === heldMark) return;
+      const failure = await refresh();
+      heldMark = failure ? null : mark;
+    })
   );
 
   const nameCaller = call =>

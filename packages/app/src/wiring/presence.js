@@ -25,7 +25,8 @@ export const wirePresence = (session, { preferences }) => {
 
   session.onClose(
     realtime.on('connect', () => {
-      published = null;
+      // That is what the server takes a new socket to be.
+      published = 'available';
       publish();
       resume();
     }),

@@ -54,7 +54,7 @@ export const requireAccount = async (db, username) => {
   throw new Refusal('not_found', `There is no account named "${username}".`);
 };
 
-/** Adds one employee with an account, and gives their id. */
+/** Adds an account, for a new employee or the one with `id`. Gives the id. */
 export const addAccount = async (
   { db, config },
   { username, password, sipSecret, recoveryMobile, ...employee }
@@ -74,6 +74,10 @@ export const addAccount = async (
     const [{ id }] = await tx
       .insert(employees)
       .values({ ...employee, ...stamp })
+      .onConflictDoUpdate({
+        target: employees.id,
+        set: { ...employee, ...stamp }
+      })
       .returning({ id: employees.id });
     await tx.insert(accounts).values({
       id,
