@@ -30,10 +30,16 @@ test('a failed transfer gives the caller back, and a second one works', async ({
   const transfer = () =>
     aziz.do('transfer', id, { mode: 'blind', number: '2045' });
 
+  // linphonec resumes by itself, and gives up if our own resume crosses that.
+  await aziz.do('hold', id, true);
   await Promise.all([
     expect(transfer()).rejects.toThrow('busy'),
-    dilnoza.ringing().then(call => dilnoza.do('hangup', call.id))
+    caller
+      .waitFor(/is now paused/)
+      .then(dilnoza.ringing)
+      .then(call => dilnoza.do('hangup', call.id))
   ]);
+  await caller.waitFor(/Resuming call.*(paused by|established)/s);
   await aziz.do('hold', id, false);
   await expectAudioBothWays(aziz, caller);
 

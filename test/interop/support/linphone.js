@@ -4,21 +4,22 @@ import { SAMPLE_RATE, samplesIn } from './hearing.js';
 import { startProcess } from '../../support/processes.js';
 import { scratchFolder, writeToneFile } from '../../support/tones.js';
 
-// No STUN server, provisioning address or update check is named. Without a NAT
-// address, it goes offline on a machine that has nothing but loopback.
+// No STUN server, provisioning address or update check is named. Its network
+// monitor would take it offline on a machine that has nothing but loopback.
 const settingsFor = (extension, pbx) => `[sip]
 bind_address=127.0.0.1
 sip_port=-1
 sip_tcp_port=-1
 sip_tls_port=0
 use_ipv6=0
+auto_net_state_mon=0
+register_only_when_network_is_up=0
 default_proxy=0
 [rtp]
 bind_address=127.0.0.1
 audio_rtp_port=-1
 [net]
-firewall_policy=nat_address
-nat_address=127.0.0.2
+firewall_policy=0
 dns_srv_enabled=0
 [misc]
 add_missing_audio_codecs=0
