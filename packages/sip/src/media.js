@@ -9,6 +9,9 @@ import {
   SDP
 } from './sdp.js';
 
+// Opening the microphone would hold up our reply to the PBX's challenge.
+const INVITE_HEAD_START_MS = 30;
+
 /**
  * One call's offers and answers, over as many connections as it needs. Hold is
  * written only into the copy that is sent: `sound` does the silencing.
@@ -74,11 +77,11 @@ export const createMedia = ({ firstPeer, openPeer, sound, isOffered }) => {
       })
   });
 
-  const offerWhileMicrophoneOpens = async () => {
-    const opening = sound.microphone();
+  const offerAheadOfMicrophone = async () => {
     const offer = await offerFrom(peer, sound.isHeld());
+    setTimeout(sound.microphone, INVITE_HEAD_START_MS);
     if (peer.state() !== 'new' || !hidesAddresses(offer.sdp)) return offer;
-    await opening;
+    await sound.microphone();
     const next = keep(openPeer());
     await next.offer();
     switchTo(next);
@@ -136,7 +139,7 @@ export const createMedia = ({ firstPeer, openPeer, sound, isOffered }) => {
         await (isOffered() ? inTurn(() => answer(sdp)) : offer?.settle(sdp));
       },
       getDescription: async () => {
-        if (!readyAnswer) openOffer = await inTurn(offerWhileMicrophoneOpens);
+        if (!readyAnswer) openOffer = await inTurn(offerAheadOfMicrophone);
         const body = readyAnswer ?? openOffer.sdp;
         readyAnswer = null;
         return { body, contentType: SDP };

@@ -32,10 +32,10 @@ export const createSound = ({ platform, onMicrophoneFault, onUnplugged }) => {
   };
 
   const openMicrophone = async () => {
-    const stream = await platform.openMicrophone();
+    const stream = !isClosed && (await platform.openMicrophone());
     if (isClosed) {
-      platform.closeMicrophone(stream);
-      throw new Error('The call ended while the microphone was opening');
+      if (stream) platform.closeMicrophone(stream);
+      throw new Error('The call ended before the microphone was open');
     }
     setTrack('local', stream.getAudioTracks()[0]);
     if (microphone) platform.closeMicrophone(microphone);
