@@ -7,6 +7,7 @@ import { ThreadPortrait } from './Marks';
 import { useNameOf, useThreadTitle } from './names';
 import { ActionButton, IconButton, Touchable } from '../../components/Controls';
 import { Dialog } from '../../components/Dialogs';
+import { BackButton } from '../../components/Headers';
 import { Body, Caption } from '../../components/Typography';
 import { useCalls } from '../../store/calls';
 import { size, space, themedStyles } from '../../theme';
@@ -49,13 +50,7 @@ export const ThreadHeader = ({ recipientIds, onBack }) => {
 
   return (
     <View style={styles.bar}>
-      {onBack && (
-        <IconButton
-          icon="arrow-left"
-          label={t('common.back')}
-          onPress={onBack}
-        />
-      )}
+      {onBack && <BackButton onPress={onBack} />}
       <Touchable
         aria-label={[title, detail].filter(Boolean).join(', ')}
         onPress={() =>
