@@ -12,12 +12,15 @@ export const createHeartbeat = ({ ping, isInCall, onSilence }) => {
     isProbing = false;
   };
 
-  const probe = () => {
-    if (isProbing) return;
+  const probeWithin = answerMs => {
     stop();
     isProbing = true;
-    timer = setTimeout(onSilence, pace().answerMs);
+    timer = setTimeout(onSilence, answerMs);
     ping();
+  };
+
+  const probe = () => {
+    if (!isProbing) probeWithin(pace().answerMs);
   };
 
   const noteTraffic = () => {
@@ -25,5 +28,5 @@ export const createHeartbeat = ({ ping, isInCall, onSilence }) => {
     timer = setTimeout(probe, pace().quietMs);
   };
 
-  return { probe, noteTraffic, stop };
+  return { probe, probeWithin, noteTraffic, stop };
 };

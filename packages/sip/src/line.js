@@ -9,7 +9,7 @@ import { createUserAgent } from './userAgent.js';
 import { createVoicemail } from './voicemail.js';
 
 const CONNECT_LIMIT_MS = 5000;
-const IN_CALL_CONNECT = { leastMs: 500, growthMs: 25, handshakes: 4 };
+const HASTE = { leastMs: 500, growthMs: 25, handshakes: 4 };
 
 // OPTIONS, because not every PBX answers the blank-line ping.
 const ping = ({ userAgentCore: core, configuration: { uri } }) => {
@@ -26,15 +26,17 @@ export const openLine = ({ account, platform, isInCall, emit, onInvite }) => {
   let triesSinceLoss = 0;
   let isNetworkNew = false;
 
+  const hastyLimitMs = () =>
+    Math.max(HASTE.leastMs, HASTE.handshakes * transport.handshakeMs);
+
   // A socket opened into a dead network hangs on for seconds after its return.
   // A call cannot wait for that, but a new network may simply be a slow one.
   const connectLimitMs = () => {
     const isPatient = isNetworkNew || !isInCall();
     isNetworkNew = false;
     if (isPatient) return CONNECT_LIMIT_MS;
-    const { leastMs, growthMs, handshakes } = IN_CALL_CONNECT;
-    const usual = Math.max(leastMs, handshakes * transport.handshakeMs);
-    return Math.min(CONNECT_LIMIT_MS, usual + growthMs * triesSinceLoss++);
+    const grownMs = HASTE.growthMs * triesSinceLoss++;
+    return Math.min(CONNECT_LIMIT_MS, hastyLimitMs() + grownMs);
   };
 
   const onDisconnect = () => {
@@ -107,6 +109,12 @@ export const openLine = ({ account, platform, isInCall, emit, onInvite }) => {
 
     /** A call has begun, so silence must be noticed sooner. */
     quicken: () => transport.isConnected() && heartbeat.noteTraffic(),
+
+    /** A call's audio has stopped, so the socket has most likely stopped too. */
+    suspect: () => {
+      if (!transport.isConnected()) return;
+      heartbeat.probeWithin(Math.min(CONNECT_LIMIT_MS, hastyLimitMs()));
+    },
 
     check: ({ hasNetworkChanged = false } = {}) => {
       const state = registration.state();

@@ -103,6 +103,17 @@ test.each([
   }
 );
 
+test('when audio stops, gives up a silent socket within a second, and no other', async () => {
+  const world = await startLine({ isInCall: true });
+  world.line.suspect();
+  await pass(1);
+  world.network = 'silent';
+  world.line.suspect();
+  world.network = 'up';
+  await pass(1);
+  expect(world).toMatchObject({ state: 'registered', socketsAt: [0, 1.5] });
+});
+
 test('frequent checks do not put off noticing silence', async () => {
   const world = await startLine();
   world.network = 'silent';

@@ -59,7 +59,7 @@ export const createRecovery = ({ record, media, line, reconnect, end }) => {
     if (state !== 'disconnected' && state !== 'failed') return;
     if (!isConnected(record.describe())) return;
     begin();
-    line.check();
+    line.suspect();
     attempt();
   };
 

@@ -1,7 +1,9 @@
 import { addressOf } from './addresses.js';
 import { reasonForStatus } from './endReasons.js';
+import { pause } from './waiting.js';
 
 const OUTCOME_LIMIT_MS = 60_000;
+const RETURN_LIMIT_MS = 500;
 
 // sip.js would name the target's Contact, which PBXs cannot route.
 const referTarget = ({ number, target }, domain) => {
@@ -20,8 +22,10 @@ const statusIn = ({ body }) => Number(/^\s*SIP\/2\.0 (\d{3})/i.exec(body)?.[1]);
 const reasonForRefusal = status =>
   [405, 501, 603].includes(status) ? 'forbidden' : reasonForStatus(status);
 
-/** Sends REFER, and resolves to `transferred` or the reason that it failed. */
-export const refer = ({ session, record, end, expectTransfer }, destination) =>
+const outcomeOfRefer = (
+  { session, record, end, expectTransfer },
+  destination
+) =>
   new Promise(resolve => {
     const { endReason } = record.describe();
     if (endReason) return resolve(endReason);
@@ -60,3 +64,25 @@ export const refer = ({ session, record, end, expectTransfer }, destination) =>
       .refer(referTarget(destination, host), { onNotify, requestDelegate })
       .catch(() => settle('unavailable'));
   });
+
+// A caller's phone ends its own hold as it reports the failure. If our resume
+// crossed that, both would be refused, and linphone does not try again.
+const letCallerReturn = async record => {
+  let stopWatching;
+  const returned = new Promise(resolve => {
+    stopWatching = record.on(
+      'transferring',
+      it => it.heldByRemote || resolve()
+    );
+  });
+  await Promise.race([returned, pause(RETURN_LIMIT_MS)]);
+  stopWatching();
+};
+
+/** Sends REFER, and resolves to `transferred` or the reason that it failed. */
+export const refer = async (call, destination) => {
+  const outcome = await outcomeOfRefer(call, destination);
+  const { state, heldByRemote } = call.record.describe();
+  if (state !== 'ended' && heldByRemote) await letCallerReturn(call.record);
+  return outcome;
+};
