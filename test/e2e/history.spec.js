@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures.js';
+import { seedHistory } from '../support/longHistory.js';
 import {
   alert,
   button,
@@ -49,4 +50,27 @@ test('History redials, filters, deletes and clears, and outlasts a restart', asy
   await button(page, 'Clear all').click();
   await button(page.getByRole('dialog'), 'Clear all').click();
   await expect(page.getByText('No calls yet')).toBeVisible();
+});
+
+test('a long History scrolls on, and keeps its place under another screen', async ({
+  openApp,
+  organisation
+}) => {
+  const page = await openApp(organisation.aziz);
+  await page.evaluate(seedHistory, { callCount: 50_000, recordedSec: 1 });
+  await page.reload();
+  await openTab(page, 'History');
+
+  const oldCall = historyRows(page).filter({ hasText: '4:11' }).first();
+  await historyRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(oldCall).toBeAttached({ timeout: 50 });
+  }).toPass({ intervals: [0] });
+  await oldCall.scrollIntoViewIfNeeded();
+
+  await button(page, 'Settings').click();
+  await button(page, 'Back').click();
+  await expect(oldCall).toBeInViewport();
+  expect(await historyRows(page).count()).toBeLessThan(100);
 });
