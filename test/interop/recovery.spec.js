@@ -67,13 +67,14 @@ test('a call that ended while the connection was down ends here too', async ({
   await expect.poll(network.mediaLegs).toBe(0);
 });
 
-test('a call outlives a restart of the whole gateway', async ({
+test('a conversation outlives a restart of the whole gateway', async ({
   network,
   softphone,
   deskPhone
 }) => {
   const aziz = await softphone('2040');
   const id = await aziz.connectTo(deskPhone);
+  await expectAudioBothWays(aziz, deskPhone);
   await network.stop('gateway', 'rtpengine');
   await aziz.expectCall(id, { reconnecting: true });
 
