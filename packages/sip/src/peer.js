@@ -11,9 +11,15 @@ export const createPeer = ({ platform, iceServers }) => {
   let firstOffer = null;
   let remoteSdp = null;
 
+  const listeners = [];
+  const listen = (event, listener) => {
+    listeners.push([event, listener]);
+    connection.addEventListener(event, listener);
+  };
+
   // A phone can silence or tap the receiver's track only after this event.
   let remoteTrack = null;
-  connection.addEventListener('track', ({ track }) => {
+  listen('track', ({ track }) => {
     if (track.kind === 'audio') remoteTrack ??= track;
   });
 
@@ -77,9 +83,12 @@ export const createPeer = ({ platform, iceServers }) => {
         : null,
 
     state: () => connection.connectionState,
-    onStateChange: listener =>
-      connection.addEventListener('connectionstatechange', listener),
+    onStateChange: listener => listen('connectionstatechange', listener),
     getStats: () => connection.getStats(),
-    close: () => connection.close()
+    close: () => {
+      // Chromium keeps some closed connections, and so whatever listens to them.
+      listeners.forEach(pair => connection.removeEventListener(...pair));
+      connection.close();
+    }
   };
 };

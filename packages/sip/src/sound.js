@@ -84,6 +84,7 @@ export const createSound = ({ platform, onMicrophoneFault, onUnplugged }) => {
       taps.forEach(detach);
       stopPlaying?.();
       if (microphone) platform.closeMicrophone(microphone);
+      if (tracks.local) tracks.local.onended = null;
       Object.assign(tracks, { local: null, remote: null });
     }
   };
