@@ -70,7 +70,7 @@ test('acceptance 7: a blind transfer rings the colleague and ends our call, also
 
   await button(page, 'Transfer').click();
   await page.getByRole('dialog').getByLabel('Search').fill(olga.extension);
-  await button(page, `Use this number, ${olga.extension}`).click();
+  await button(page, `${olga.extension}, Use this number`).click();
   await button(third, 'Decline').click();
   await expect(alert(page, 'not transferred. The line is busy')).toBeVisible();
   await expect(status(page, 'Active')).toBeVisible();

@@ -50,17 +50,17 @@ test('acceptance 10: a contact is added, edited and deleted, and each step outla
 
   await restart(page);
   await contactRow(page, 'Nodira Yusupova').click();
-  await expect(button(page, 'Call, Home, 2073')).toBeVisible();
+  await expect(button(page, 'Call, 2073, Home')).toBeVisible();
   await expect(page.getByText('Auditor')).toBeVisible();
   await button(page, 'Edit').click();
   await field(page, 'Phone number 2').fill('2074');
   await button(page, 'Save').click();
-  await expect(button(page, 'Call, Home, 2074')).toBeVisible();
+  await expect(button(page, 'Call, 2074, Home')).toBeVisible();
 
   await restart(page);
   await contactRow(page, 'Nodira Yusupova').click();
-  await expect(button(page, 'Call, Mobile, +998900000073')).toBeVisible();
-  await expect(button(page, 'Call, Home, 2074')).toBeVisible();
+  await expect(button(page, 'Call, +998 90 000 00 73, Mobile')).toBeVisible();
+  await expect(button(page, 'Call, 2074, Home')).toBeVisible();
   await button(page, 'Delete').click();
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(page.getByText('Add your first contact')).toBeVisible();

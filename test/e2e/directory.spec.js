@@ -45,8 +45,8 @@ test('acceptance 9: a surname typed in Cyrillic finds the Latin one, also offlin
   await field(page, 'Search').fill('Ходжаев');
   await expect(personRow(page, 'Dilnoza Karimova')).toBeHidden();
   await personRow(page, 'Sardor Xoʻjayev').click();
-  await expect(button(page, 'Call, Extension, 2101')).toBeVisible();
-  await expect(button(page, 'Call, Phone, +998900002101')).toBeVisible();
+  await expect(button(page, 'Call, 2101, Extension')).toBeVisible();
+  await expect(button(page, 'Call, +998 90 000 21 01, Phone')).toBeVisible();
   await expect(button(page, 'Message')).toBeHidden();
 });
 
@@ -97,7 +97,7 @@ test('on a tablet, filters narrow 300 departments to one person beside the list'
   await choice(page, 'Yurist').click();
   await expect(personRow(page, 'Lola Umarova')).toBeHidden();
   await personRow(page, 'Sardor Xoʻjayev').click();
-  await expect(button(page, 'Call, Extension, 2101')).toBeVisible();
+  await expect(button(page, 'Call, 2101, Extension')).toBeVisible();
 
   await field(page, 'Search').fill('lola umarova yurid');
   await button(page, 'Clear filters').click();

@@ -102,7 +102,7 @@ test('a message fails after three tries, and a tap sends it', async ({
   await startThread(page, dilnoza);
   await send(page, 'Salom');
 
-  const failed = bubble(page, 'You, Salom', 'Not sent');
+  const failed = bubble(page, 'You, Salom', 'Not sent. Tap to try again.');
   await expect(async () => {
     await page.clock.fastForward(5000);
     await expect(failed).toContainText('Tap to try again', { timeout: 300 });

@@ -81,7 +81,7 @@ test("the diagnostics report has the last call's codec, and no secret", async ({
 
   await button(page, 'Settings').click();
   const download = page.waitForEvent('download');
-  await button(page, 'Share diagnostics').click();
+  await button(page, /^Share diagnostics/).click();
   const report = await text(await (await download).createReadStream());
   expect(report).toMatch(/Z {2}registered[^]*opus, loss \d/i);
   for (const secret of [aziz.password, aziz.sipSecret, dilnoza.fullName]) {

@@ -19,7 +19,7 @@ test('a contact is added, and called from its details', async () => {
   await press('Save');
 
   await press('Nodira Yusupova, 2045');
-  await press('Call, Mobile, 2045');
+  await press('Call, 2045, Mobile');
   expect(await screen.findByText('Active')).toBeOnTheScreen();
 });
 

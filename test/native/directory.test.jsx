@@ -58,9 +58,9 @@ test('a number from a link fills the Keypad and suggests a contact', async () =>
   );
 
   await openLink();
-  await expectRow('Nodira, +998900000073');
+  await expectRow('Nodira, +998 90 000 00 73');
   await type('Number', '');
   await openLink();
-  await expectRow('Nodira, +998900000073');
+  await expectRow('Nodira, +998 90 000 00 73');
   expect(session.calls.getState().calls).toEqual([]);
 });

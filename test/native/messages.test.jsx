@@ -8,7 +8,7 @@ const findButton = name => screen.findByRole('button', { name });
 const openOlgasThread = async world => {
   await act(async () => world.writeToAziz(people.olga, 'Договор готов'));
   await press(/^Messages, 1 unread/, 'tab');
-  await press(/^Ольга Петрова, 1 unread, Договор готов/);
+  await press(/^Ольга Петрова, Договор готов.*, 1 unread/);
 };
 
 test('a template is written, inserted and sent to two colleagues', async () => {

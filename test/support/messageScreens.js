@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { draftTo } from './messagingDevice.js';
 import { button, field, openTab } from './screens.js';
 
-/** Rows are named "Aziz Rahimov, 2 unread, Salom, 14:05". */
+/** Rows are named "Aziz Rahimov, Salom, 14:05, 2 unread". */
 export const threadRow = (page, { fullName }) =>
   page.getByRole('button', { name: new RegExp(`^${fullName}, .*\\d:\\d\\d`) });
 

@@ -1,8 +1,11 @@
 import { LANGUAGES } from '@jarang/shared/accounts.js';
 import { View } from 'react-native';
+import { configure } from 'storybook/test';
 
 import { createScriptedWorld } from '../../../dev/scripted/world.js';
 import { AppProviders } from '../App';
+
+configure({ asyncUtilTimeout: 15_000 });
 
 const toolbar = (title, items) => ({ toolbar: { title, items } });
 
@@ -27,6 +30,10 @@ export default {
     theme: toolbar('Theme', ['light', 'dark'])
   },
   loaders: [launchWorld],
+  beforeEach:
+    ({ loaded }) =>
+    () =>
+      loaded.session?.close(),
   decorators: [
     (Story, { loaded }) => (
       <View style={{ height: '100vh' }}>

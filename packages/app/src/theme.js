@@ -19,6 +19,7 @@ export const themes = {
       negativeTint: '#FBEAEA',
       caution: '#7A5C00',
       cautionTint: '#FFF4CF',
+      busy: '#C98200',
       onFill: '#FFFFFF',
       answer: '#3AA30F',
       hangUp: '#C41818',
@@ -43,6 +44,7 @@ export const themes = {
       negativeTint: '#421D1D',
       caution: '#FEC514',
       cautionTint: '#3A3010',
+      busy: '#FEC514',
       onFill: '#16181C',
       answer: '#3AA30F',
       hangUp: '#DC3535',
@@ -53,7 +55,17 @@ export const themes = {
 };
 
 export const space = { tight: 5, near: 10, gutter: 20, wide: 40 };
-export const size = { touch: 44, control: 48, row: 56, radius: 5, form: 420 };
+export const size = {
+  touch: 44,
+  control: 48,
+  row: 56,
+  radius: 5,
+  form: 420,
+  list: 560
+};
+
+// Bars and keys have no room to grow into, so their words grow only this much.
+export const BAR_TEXT_SCALE = 1.3;
 
 // One family a weight: Android picks no weight within a loaded family.
 export const fonts = {
@@ -66,6 +78,8 @@ export const ThemeContext = createContext(themes.light);
 export const useTheme = () => useContext(ThemeContext);
 
 export const useIsWide = () => useWindowDimensions().width >= 768;
+export const useHasLargeText = () =>
+  useWindowDimensions().fontScale > BAR_TEXT_SCALE;
 
 /** Makes a hook that gives `describe(colors)` as styles, built once a theme. */
 export const themedStyles = describe => {

@@ -1,4 +1,4 @@
-import { onScreen, onTab } from './scenes';
+import { afterPressing, afterSearching, onScreen, onTab } from './scenes';
 import { Navigation } from '../src/Navigation';
 import { VcardDialog } from '../src/screens/contacts/VcardDialog';
 
@@ -37,6 +37,10 @@ export const List = onTab('Contacts', addContacts);
 export const Details = onScreen('Contact', addContacts);
 export const NewContact = onScreen('ContactEditor');
 export const Editing = onScreen('ContactEditor', addContacts);
+export const WrongFields = afterPressing(NewContact, 'common.save');
+export const Deleting = afterPressing(Details, 'common.delete');
+export const NoMatch = afterSearching(List, 'zzz');
+export const Exchange = afterPressing(List, 'contacts.exchange');
 
 const REPORT = {
   addedCount: 214,

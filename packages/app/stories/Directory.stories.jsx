@@ -1,4 +1,4 @@
-import { onScreen, onTab } from './scenes';
+import { afterPressing, afterSearching, onScreen, onTab } from './scenes';
 import { otherStaff, people } from '../../../dev/scripted/people.js';
 import { Navigation } from '../src/Navigation';
 
@@ -27,3 +27,6 @@ export const Empty = withState({ employees: [] });
 export const Details = details(people.olga);
 export const LongName = details(otherStaff[2]);
 export const WithoutAccount = details(otherStaff[3]);
+export const Chosen = afterPressing(Bookmarks, /^Ольга Петрова/);
+export const Filter = afterPressing(Everyone, 'directory.department');
+export const NoMatch = afterSearching(Everyone, 'zzz');

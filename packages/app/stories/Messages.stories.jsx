@@ -2,12 +2,11 @@ import {
   TEMPLATES,
   addConversations,
   goOfflineWithUnsent,
-  pressing,
   settle,
   withDilnoza,
   withGroup
 } from './messageScenes';
-import { onScreen, onTab } from './scenes';
+import { afterPressing, onScreen, onTab } from './scenes';
 import { Navigation } from '../src/Navigation';
 
 export default { title: 'Screens/Messages', component: Navigation };
@@ -56,15 +55,12 @@ export const Group = onTab(
 export const NewThread = onTab('Messages', () => withDilnoza);
 export const Unsent = inThread(goOfflineWithUnsent);
 export const TooLong = inThread(typed('Juda uzun matn. '.repeat(252)));
-export const Menu = { ...inThread(), play: pressing(GREETING) };
-export const Move = {
-  ...inThread(),
-  play: pressing(GREETING, 'messages.move')
-};
-export const TemplatePicker = {
-  ...inThread(),
-  play: pressing('messages.templates.insert')
-};
+export const Menu = afterPressing(inThread(), GREETING);
+export const Move = afterPressing(inThread(), GREETING, 'messages.move');
+export const TemplatePicker = afterPressing(
+  inThread(),
+  'messages.templates.insert'
+);
 
 export const NewMessage = onScreen('NewMessage');
 export const Forward = onScreen(
@@ -78,12 +74,13 @@ export const TemplateEditor = onScreen(
   'TemplateEditor',
   filled(() => ({ template: TEMPLATES[0] }))
 );
-export const TemplateErrors = {
-  ...onScreen('TemplateEditor'),
-  play: pressing('common.save')
-};
+export const TemplateErrors = afterPressing(
+  onScreen('TemplateEditor'),
+  'common.save'
+);
 export const Categories = onScreen('Categories', filled());
-export const NewCategory = {
-  ...onScreen('Categories'),
-  play: pressing('messages.categories.new')
-};
+export const NewCategory = afterPressing(
+  onScreen('Categories'),
+  'messages.categories.new'
+);
+export const Manage = afterPressing(Threads, 'messages.manage');

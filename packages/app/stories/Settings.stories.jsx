@@ -1,5 +1,8 @@
-import { onScreen, scene } from './scenes';
+import { afterPressing, onScreen, scene } from './scenes';
 import { Navigation } from '../src/Navigation';
+import { Column } from '../src/components/Panes';
+import { AccountSection } from '../src/screens/settings/AccountSection';
+import { AppearanceSection } from '../src/screens/settings/AppearanceSection';
 
 export default { title: 'Screens/Settings', component: Navigation };
 
@@ -18,3 +21,15 @@ export const DoNotDisturbWithVoicemail = scene(({ runtime, session }) => {
     number: '*97'
   });
 });
+
+const section = Section => ({
+  render: () => (
+    <Column>
+      <Section />
+    </Column>
+  )
+});
+
+export const LanguageAndTheme = section(AppearanceSection);
+export const Account = section(AccountSection);
+export const SigningOut = afterPressing(Account, 'account.signOut');

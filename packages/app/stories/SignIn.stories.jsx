@@ -1,4 +1,4 @@
-import { scene } from './scenes';
+import { afterPressing, scene } from './scenes';
 import { Navigation } from '../src/Navigation';
 
 export default { title: 'Screens/Sign-in', component: Navigation };
@@ -16,3 +16,6 @@ export const AccountDisabled = scene(({ runtime, session }) =>
     sealed: { ...session.account.getState(), sealedBy: 'account_disabled' }
   })
 );
+export const WrongFields = afterPressing(Empty, 'account.connect');
+export const ByCode = afterPressing(Empty, 'account.useCode');
+export const Languages = afterPressing(Empty, /: /);

@@ -1,4 +1,4 @@
-import { onScreen, scene } from './scenes';
+import { afterPressing, onScreen, scene } from './scenes';
 import { Navigation } from '../src/Navigation';
 
 export default { title: 'Screens/Telephony', component: Navigation };
@@ -14,15 +14,10 @@ export const OnSpeaker = inCall(audio => audio.select('speaker'));
 
 export const OnBluetooth = inCall(audio => audio.connect('bluetooth'));
 
-export const ChoosingRoute = {
-  ...OnBluetooth,
-  play: async ({ canvas, userEvent }) =>
-    userEvent.click(
-      await canvas.findByRole('button', {
-        name: /^(Speaker|Динамик|Karnay|Карнай)$/
-      })
-    )
-};
+export const ChoosingRoute = afterPressing(
+  OnBluetooth,
+  'telephony.routes.speaker'
+);
 
 export const BatteryRestricted = onScreen('Preferences', ({ session }) =>
   session.battery.setState({ isRestricted: true })

@@ -1,6 +1,5 @@
 import { Refusal } from '@jarang/shared/errors.js';
 import { MESSAGE_EVENTS, threadIdOf } from '@jarang/shared/messages.js';
-import { within } from 'storybook/test';
 
 import { otherStaff, people } from '../../../dev/scripted/people.js';
 
@@ -83,14 +82,3 @@ export const goOfflineWithUnsent = async ({ server, session, runtime }) => {
   server.setReachable(false);
   await send(withDilnoza.recipientIds, 'Yangisini hozir yozaman.');
 };
-
-/** A story's `play` that presses these buttons in turn. */
-export const pressing =
-  (...names) =>
-  async ({ canvasElement, loaded, userEvent }) => {
-    const page = within(canvasElement.ownerDocument.body);
-    for (const key of names) {
-      const name = typeof key === 'string' ? loaded.runtime.i18n.t(key) : key;
-      await userEvent.click(await page.findByRole('button', { name }));
-    }
-  };

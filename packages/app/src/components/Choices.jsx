@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { Touchable } from './Controls';
+import { roomForRing, Touchable } from './Controls';
 import { Body, Caption, Glyph } from './Typography';
-import { size, space, themedStyles } from '../theme';
+import { BAR_TEXT_SCALE, size, space, themedStyles } from '../theme';
 
 /** A filter. It looks smaller than the area that takes the tap. */
 export const Chip = ({ label, icon, selected = false, style, ...props }) => {
@@ -13,6 +13,7 @@ export const Chip = ({ label, icon, selected = false, style, ...props }) => {
       <View style={[styles.chip, selected && styles.chipSelected]}>
         <Body
           numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           color={color}
           weight="medium"
           style={styles.chipLabel}
@@ -65,8 +66,14 @@ export const RadioList = ({ label, options, value, onChange }) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  chips: { flexDirection: 'row', gap: space.near },
+  chips: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.near
+  },
   chipArea: {
+    borderRadius: size.touch / 2,
     minHeight: size.touch,
     minWidth: size.touch,
     justifyContent: 'center'
@@ -84,6 +91,7 @@ const useStyles = themedStyles(colors => ({
   chipLabel: { fontSize: 14, flexShrink: 1 },
   option: {
     minHeight: size.control,
+    ...roomForRing,
     flexDirection: 'row',
     alignItems: 'center'
   },

@@ -1,19 +1,37 @@
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { Children } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
 import { Body, Glyph } from './Typography';
+import { spaceKeyProps } from './focus';
 import { size, space, useTheme } from '../theme';
 
+/** Keeps the focus ring off the words of a row that has no padding. */
+export const roomForRing = {
+  marginHorizontal: -space.near,
+  paddingHorizontal: space.near,
+  paddingVertical: space.tight
+};
+
 /** A button that shows being pressed and being disabled. */
-export const Touchable = ({ disabled = false, onPress, style, ...props }) => (
+export const Touchable = ({
+  role = 'button',
+  disabled = false,
+  onPress,
+  pressedStyle = styles.pressed,
+  style,
+  ...props
+}) => (
   <Pressable
-    role="button"
+    role={role}
     disabled={disabled}
     onPress={() => onPress?.()}
     style={({ pressed }) => [
-      pressed && styles.pressed,
+      styles.focusRing,
+      pressed && pressedStyle,
       disabled && styles.disabled,
       style
     ]}
+    {...spaceKeyProps(role, onPress)}
     {...props}
   />
 );
@@ -31,6 +49,7 @@ export const ActionButton = ({
   kind = 'filled',
   busy = false,
   disabled = false,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) => {
@@ -50,7 +69,13 @@ export const ActionButton = ({
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {icon && !busy && <Glyph name={icon} size={18} color={ink} />}
-      <Body centered weight="medium" color={ink} style={styles.buttonLabel}>
+      <Body
+        centered
+        weight="medium"
+        color={ink}
+        style={styles.buttonLabel}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </Body>
     </Touchable>
@@ -63,10 +88,34 @@ export const IconButton = ({ icon, label, color, style, ...props }) => (
   </Touchable>
 );
 
+/** Floats over a list's corner. Put it before the list, so that Tab meets it first. */
+export const AddButton = ({ icon = 'plus', ...props }) => (
+  <IconButton
+    icon={icon}
+    color="onFill"
+    style={[styles.add, { backgroundColor: useTheme().colors.accent }]}
+    {...props}
+  />
+);
+
+/** Buttons side by side, or one under another where their words do not fit. */
+export const ButtonRow = ({ children }) => (
+  <View style={styles.row}>
+    {Children.map(
+      children,
+      child => child && <View style={styles.share}>{child}</View>
+    )}
+  </View>
+);
+
 const styles = StyleSheet.create({
+  // Inside the edge, where no neighbour or scroller can cover it.
+  focusRing: { outlineOffset: -2 },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
   button: {
+    outlineOffset: 2,
+    maxWidth: '100%',
     minHeight: size.control,
     paddingHorizontal: space.gutter,
     paddingVertical: space.tight,
@@ -79,6 +128,17 @@ const styles = StyleSheet.create({
   },
   plain: { minHeight: size.touch, paddingHorizontal: space.near },
   buttonLabel: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.near },
+  share: { flexGrow: 1, maxWidth: '100%' },
+  add: {
+    position: 'absolute',
+    zIndex: 1,
+    right: space.gutter,
+    bottom: space.gutter,
+    width: size.row,
+    height: size.row,
+    borderRadius: size.row / 2
+  },
   icon: {
     width: size.touch,
     height: size.touch,

@@ -1,14 +1,21 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 
-import { ActionButton } from './Controls';
+import { ActionButton, ButtonRow, IconButton } from './Controls';
 import { useIsConcealed } from './Panes';
-import { Body, Title } from './Typography';
+import { ListRow } from './Rows';
+import { Body, Glyph, Title } from './Typography';
+import { useReturnedFocus } from './focus';
 import { size, space, themedStyles } from '../theme';
 
-/** Shown while mounted. A Modal lies over everything, so it yields to calls. */
-export const Dialog = ({ title, onClose, children }) => {
+/**
+ * Shown while mounted. With `closeLabel` it ends in a button that closes it.
+ * A Modal lies over everything, so it yields to calls.
+ */
+export const Dialog = ({ title, closeLabel, onClose, children }) => {
   const styles = useStyles();
+  useReturnedFocus();
   if (useIsConcealed()) return null;
   return (
     <Modal
@@ -26,6 +33,13 @@ export const Dialog = ({ title, onClose, children }) => {
         >
           <Title>{title}</Title>
           {children}
+          {closeLabel && (
+            <ActionButton
+              kind="outlined"
+              label={closeLabel}
+              onPress={onClose}
+            />
+          )}
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>
@@ -35,17 +49,15 @@ export const Dialog = ({ title, onClose, children }) => {
 /** Cancel, beside the dialog's main button, which takes the other props. */
 export const DialogButtons = ({ onCancel, ...main }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <ActionButton
         kind="outlined"
         label={t('common.cancel')}
         onPress={onCancel}
-        style={styles.button}
       />
-      <ActionButton style={styles.button} {...main} />
-    </View>
+      <ActionButton {...main} />
+    </ButtonRow>
   );
 };
 
@@ -73,6 +85,56 @@ export const ConfirmDialog = ({
   </Dialog>
 );
 
+/** Deletes once its question, `title` and `message`, is answered. */
+export const DeleteButton = ({
+  title,
+  message,
+  iconOnly = false,
+  label,
+  onDelete
+}) => {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  const button = {
+    icon: 'trash-2',
+    label: label ?? t('common.delete'),
+    onPress: () => setAsking(true)
+  };
+  return (
+    <>
+      {iconOnly ? (
+        <IconButton color="inkMuted" {...button} />
+      ) : (
+        <ActionButton kind="outlined" {...button} />
+      )}
+      {isAsking && (
+        <ConfirmDialog
+          title={title}
+          message={message}
+          confirmLabel={t('common.delete')}
+          onConfirm={onDelete}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+};
+
+/** A dialog's choices, each `{ icon, label, color?, onPress }` or false. */
+export const MenuRows = ({ choices }) => (
+  <View style={useStyles().menu}>
+    {choices.filter(Boolean).map(({ icon, label, color = 'ink', onPress }) => (
+      <ListRow
+        key={label}
+        leading={<Glyph name={icon} color={color} />}
+        title={label}
+        titleProps={{ color, numberOfLines: 2 }}
+        onPress={onPress}
+      />
+    ))}
+  </View>
+);
+
 const useStyles = themedStyles(colors => ({
   scrim: {
     flex: 1,
@@ -91,6 +153,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.page
   },
   content: { padding: space.gutter, gap: space.gutter },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.near },
-  button: { flexGrow: 1 }
+  menu: { marginHorizontal: -space.gutter, marginVertical: -space.near }
 }));

@@ -7,7 +7,15 @@ import SelectDropdown from 'react-native-select-dropdown';
 import { IconButton } from './Controls';
 import { useIsConcealed } from './Panes';
 import { Body, Caption, Glyph } from './Typography';
-import { fonts, size, space, themedStyles, useTheme } from '../theme';
+import { useMenuFocus } from './focus';
+import {
+  BAR_TEXT_SCALE,
+  fonts,
+  size,
+  space,
+  themedStyles,
+  useTheme
+} from '../theme';
 
 /** A TextInput in the app's type. Its frame shows the focus. */
 export const BareInput = ({ as: Input = TextInput, style, ...props }) => (
@@ -18,29 +26,49 @@ export const BareInput = ({ as: Input = TextInput, style, ...props }) => (
   />
 );
 
-const Labelled = ({ label, error, style, children }) => (
-  <View style={[useStyles().labelled, style]}>
-    <Caption color="ink" weight="medium">
-      {label}
-    </Caption>
-    {children}
-    {error ? (
-      <Caption role="alert" color="negative">
-        {error}
-      </Caption>
-    ) : null}
-  </View>
-);
+const Labelled = ({ label, note, error, style, children }) => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.labelled, style]}>
+      <View style={styles.labels}>
+        <Caption color="ink" weight="medium" style={styles.shrinks}>
+          {label}
+        </Caption>
+        {note && <Caption>{note}</Caption>}
+      </View>
+      {children}
+      {error ? (
+        <Caption role="alert" color="negative">
+          {error}
+        </Caption>
+      ) : null}
+    </View>
+  );
+};
 
-export const Field = ({ label, error, trailing, onBlur, style, ...props }) => {
+/** With `limit` it counts the characters, but cuts nothing off. */
+export const Field = ({
+  label,
+  limit,
+  error,
+  trailing,
+  onBlur,
+  style,
+  ...props
+}) => {
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
   return (
-    <Labelled label={label} error={error} style={style}>
+    <Labelled
+      label={label}
+      note={limit && `${props.value.length} / ${limit}`}
+      error={error}
+      style={style}
+    >
       <View
         style={[
           styles.frame,
-          isFocused && styles.focused,
+          isFocused && styles.ringed,
           error && styles.wrong
         ]}
       >
@@ -113,6 +141,7 @@ export const SearchField = ({
         aria-label={label ?? t('common.search')}
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setFocused(true)}
@@ -130,6 +159,12 @@ export const SearchField = ({
     </View>
   );
 };
+
+const ChosenOption = ({ menuName, label }) => (
+  <Body ref={useMenuFocus(menuName)} color="accent" weight="medium">
+    {label}
+  </Body>
+);
 
 /** One of a few `{ value, label }` options, in a drop-down. */
 export const Dropdown = ({ label, options, value, onChange, style }) => {
@@ -152,15 +187,19 @@ export const Dropdown = ({ label, options, value, onChange, style }) => {
             aria-expanded={isOpen}
             style={[styles.frame, styles.select]}
           >
-            <Body numberOfLines={1}>{chosen.label}</Body>
+            <Body numberOfLines={1} style={styles.shrinks}>
+              {chosen.label}
+            </Body>
             <Glyph name="chevron-down" size={18} color="inkMuted" />
           </View>
         )}
         renderItem={option => (
           <View role="button" aria-label={option.label} style={styles.menuItem}>
-            <Body color={option === chosen ? 'accent' : 'ink'}>
-              {option.label}
-            </Body>
+            {option === chosen ? (
+              <ChosenOption menuName={label} {...option} />
+            ) : (
+              <Body>{option.label}</Body>
+            )}
           </View>
         )}
       />
@@ -180,6 +219,8 @@ const useStyles = themedStyles(colors => ({
     outlineWidth: 0
   },
   labelled: { gap: space.tight },
+  labels: { flexDirection: 'row', justifyContent: 'space-between' },
+  shrinks: { flexShrink: 1 },
   frame: {
     minHeight: size.control,
     flexDirection: 'row',
@@ -189,6 +230,12 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.outline
   },
   focused: { borderColor: colors.accent },
+  ringed: {
+    borderColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineColor: colors.accent
+  },
   wrong: { borderColor: colors.negative },
   framedInput: { paddingHorizontal: space.near },
   multiline: {

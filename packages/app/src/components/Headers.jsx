@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from './Controls';
+import { Page } from './Panes';
 import { Portrait } from './Portraits';
 import { Body, Caption, Title } from './Typography';
-import { size, space, themedStyles } from '../theme';
+import { BAR_TEXT_SCALE, size, space, themedStyles } from '../theme';
 
 export const PillHeader = ({ name, detail, status, statusColor, children }) => {
   const styles = useStyles();
@@ -14,10 +15,18 @@ export const PillHeader = ({ name, detail, status, statusColor, children }) => {
       <View style={styles.pill}>
         <Portrait name={name} size={45} dotColor={statusColor} />
         <View style={styles.pillText}>
-          <Body centered numberOfLines={1}>
+          <Body
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {name}
           </Body>
-          <Caption centered numberOfLines={1}>
+          <Caption
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {detail}
             {' · '}
             <Caption role="status" color={statusColor}>
@@ -45,11 +54,32 @@ export const TitleHeader = ({ title, subtitle, onBack, children }) => {
     <View style={styles.bar}>
       {onBack && <BackButton onPress={onBack} />}
       <View style={styles.title}>
-        <Title numberOfLines={2}>{title}</Title>
+        <Title numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {title}
+        </Title>
         {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
       </View>
       {children}
     </View>
+  );
+};
+
+/**
+ * A screen that is opened over the tabs. `actions` stand in its header, and a
+ * list without details is `narrow`, so that a tablet does not stretch it.
+ */
+export const TitledPage = ({
+  actions,
+  narrow = false,
+  children,
+  ...header
+}) => {
+  const styles = useStyles();
+  return (
+    <Page style={narrow && styles.narrow}>
+      <TitleHeader {...header}>{actions}</TitleHeader>
+      {children}
+    </Page>
   );
 };
 
@@ -60,6 +90,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     padding: space.near
   },
+  narrow: { width: '100%', maxWidth: size.list, alignSelf: 'center' },
   balance: { flexGrow: 1, flexShrink: 100, flexBasis: size.touch },
   actions: { flexGrow: 1, flexBasis: size.touch, alignItems: 'flex-end' },
   pill: {

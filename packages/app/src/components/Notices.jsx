@@ -1,11 +1,19 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  ActivityIndicator,
+  ScrollView,
+  View
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionButton } from './Controls';
+import { Ornament } from './Ornament';
 import { Body, Caption, Glyph } from './Typography';
 import { size, space, themedStyles, useTheme } from '../theme';
+
+const MOST_COUNTED = 99;
 
 const useTint = tone => {
   const { colors } = useTheme();
@@ -59,11 +67,25 @@ export const StatusChip = ({ label, tone = 'inkMuted' }) => (
   </View>
 );
 
+/** How many are unread. Its row or tab says the same in its name. */
+export const CountBadge = ({ count }) => (
+  <Ornament
+    text={count > MOST_COUNTED ? `${MOST_COUNTED}+` : String(count)}
+    color="onFill"
+    weight="bold"
+    centered
+    style={useStyles().count}
+  />
+);
+
 /** What a pane shows in place of its content, and what to do about it. */
-export const EmptyState = ({ icon, title, hint, action }) => {
+export const EmptyState = ({ icon, title, hint, action, children }) => {
   const styles = useStyles();
   return (
-    <View style={styles.empty}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.empty}
+    >
       <Glyph name={icon} size={40} color="outline" />
       <Body centered weight="medium">
         {title}
@@ -74,7 +96,8 @@ export const EmptyState = ({ icon, title, hint, action }) => {
         </Caption>
       )}
       {action && <ActionButton style={styles.emptyAction} {...action} />}
-    </View>
+      {children}
+    </ScrollView>
   );
 };
 
@@ -141,13 +164,22 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: 1,
     borderRadius: 10
   },
+  count: {
+    minWidth: 18,
+    paddingHorizontal: space.tight,
+    borderRadius: 9,
+    overflow: 'hidden',
+    fontSize: 12,
+    lineHeight: 18,
+    backgroundColor: colors.accent
+  },
   empty: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.near,
-    padding: space.wide
+    padding: space.gutter
   },
   hint: { maxWidth: 300 },
-  emptyAction: { marginTop: space.near }
+  emptyAction: { maxWidth: '100%', marginTop: space.near }
 }));

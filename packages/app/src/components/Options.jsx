@@ -1,7 +1,8 @@
 import { Platform, StyleSheet, Switch, View } from 'react-native';
 
-import { Touchable } from './Controls';
+import { roomForRing, Touchable } from './Controls';
 import { Body, Caption, Glyph } from './Typography';
+import { spokenName } from './spokenName';
 import { size, space, useTheme } from '../theme';
 
 const OptionText = ({ label, hint, color }) => (
@@ -31,7 +32,11 @@ export const SwitchOption = ({ label, hint, value, onChange }) => {
 };
 
 export const LinkOption = ({ icon, label, hint, color, onPress }) => (
-  <Touchable aria-label={label} onPress={onPress} style={styles.option}>
+  <Touchable
+    aria-label={spokenName(label, hint)}
+    onPress={onPress}
+    style={styles.option}
+  >
     <OptionText label={label} hint={hint} color={color} />
     <Glyph
       name={icon ?? 'chevron-right'}
@@ -53,6 +58,7 @@ export const Fact = ({ label, value }) => (
 const styles = StyleSheet.create({
   option: {
     minHeight: size.control,
+    ...roomForRing,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.gutter

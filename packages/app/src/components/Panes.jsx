@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useRememberedFocus } from './focus';
 import { size, space, themedStyles, useIsWide } from '../theme';
 
 /** A whole screen, clear of the system's bars and the keyboard. */
@@ -47,7 +48,7 @@ export const SplitPanes = ({ list, detail }) => {
   const styles = useStyles();
   const isWide = useIsWide();
   return (
-    <View style={styles.split}>
+    <View style={[styles.split, isWide && styles.ruled]}>
       <View style={isWide ? styles.listPane : styles.fill}>{list}</View>
       {isWide && <View style={styles.fill}>{detail}</View>}
     </View>
@@ -69,6 +70,7 @@ export const Concealable = ({ isConcealed, staysDrawn = false, children }) => {
     <ConcealedContext value={useIsConcealed() || isConcealed}>
       <View
         aria-hidden={isConcealed}
+        onFocus={useRememberedFocus(isConcealed)}
         style={[
           styles.fill,
           isConcealed && styles.outOfReach,
@@ -107,7 +109,13 @@ const useStyles = themedStyles(colors => ({
     gap: space.gutter
   },
   split: { flex: 1, flexDirection: 'row' },
-  listPane: { width: 380, borderRightWidth: 1, borderColor: colors.divider },
+  ruled: { borderTopWidth: 1, borderColor: colors.divider },
+  listPane: {
+    paddingTop: space.tight,
+    width: 380,
+    borderRightWidth: 1,
+    borderColor: colors.divider
+  },
   outOfReach: Platform.select({
     web: { visibility: 'hidden' },
     default: { pointerEvents: 'none' }

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Body, Glyph } from './Typography';
+import { Ornament } from './Ornament';
+import { Glyph, Title } from './Typography';
 import { hueOf, initialsOf } from '../rules/initials';
-import { useTheme } from '../theme';
+import { space, useTheme } from '../theme';
 
 /** Initials on a pale hue. `dotColor` names the colour of a status dot. */
 export const Portrait = ({ name, icon, size = 40, dotColor, style }) => {
@@ -19,9 +20,7 @@ export const Portrait = ({ name, icon, size = 40, dotColor, style }) => {
   return (
     <View aria-hidden style={[styles.portrait, circle, style]}>
       {initials ? (
-        <Body allowFontScaling={false} style={{ fontSize: size * 0.38 }}>
-          {initials}
-        </Body>
+        <Ornament text={initials} style={{ fontSize: size * 0.38 }} />
       ) : (
         <Glyph name={icon ?? 'user'} size={size / 2} color="inkMuted" />
       )}
@@ -29,6 +28,7 @@ export const Portrait = ({ name, icon, size = 40, dotColor, style }) => {
         <View
           style={[
             styles.dot,
+            size > 64 && styles.largeDot,
             { backgroundColor: colors[dotColor], borderColor: colors.page }
           ]}
         />
@@ -37,7 +37,21 @@ export const Portrait = ({ name, icon, size = 40, dotColor, style }) => {
   );
 };
 
+/** The head of a call or of someone's details. `children` follow the name. */
+export const PersonHead = ({ portrait, title, children }) => (
+  <View style={styles.head}>
+    {portrait && <View style={styles.above}>{portrait}</View>}
+    <Title centered weight="medium" style={styles.name}>
+      {title}
+    </Title>
+    {children}
+  </View>
+);
+
 const styles = StyleSheet.create({
+  head: { alignItems: 'center', gap: space.tight },
+  above: { marginBottom: space.near },
+  name: { maxWidth: '100%' },
   portrait: { alignItems: 'center', justifyContent: 'center' },
   dot: {
     position: 'absolute',
@@ -47,5 +61,6 @@ const styles = StyleSheet.create({
     height: 15,
     borderRadius: 8,
     borderWidth: 2
-  }
+  },
+  largeDot: { right: 3, bottom: 3, width: 22, height: 22, borderRadius: 11 }
 });

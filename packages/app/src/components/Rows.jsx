@@ -1,28 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { Keyboard, Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Touchable } from './Controls';
 import { Body, Caption } from './Typography';
-import { size, space, themedStyles } from '../theme';
+import { spokenName } from './spokenName';
+import { size, space, themedStyles, useHasLargeText } from '../theme';
 
-const keyOf = item => item.id;
-
-/** Every long list: draws `<Row item {...rowProps} />` for the items in view. */
-export const RowList = ({ items, Row, rowProps, empty, ...props }) =>
-  items.length === 0 && empty ? (
-    empty
-  ) : (
-    <FlashList
-      data={items}
-      keyExtractor={keyOf}
-      keyboardShouldPersistTaps="handled"
-      // keyboardDismissMode would fire on a browser's automatic scrolls too.
-      onScrollBeginDrag={() => Keyboard.dismiss()}
-      // Otherwise a new first row arrives out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item }) => <Row item={item} {...rowProps} />}
-      {...props}
-    />
-  );
+export { RowList } from './RowList';
 
 /**
  * `children` stand under the title. `trailing` is part of the row's button,
@@ -36,34 +19,32 @@ export const ListRow = ({
   trailing,
   actions,
   selected = false,
-  onPress,
   style,
   children,
   ...props
 }) => {
   const styles = useStyles();
+  const lines = useHasLargeText() ? 2 : 1;
   return (
     <View style={[styles.row, selected && styles.selected, style]}>
-      <Pressable
-        role="button"
-        onPress={() => onPress?.()}
-        style={({ pressed }) => [
-          styles.main,
-          actions && styles.beforeActions,
-          pressed && styles.pressed
-        ]}
+      <Touchable
+        aria-label={spokenName(title, subtitle)}
+        pressedStyle={styles.pressed}
+        style={[styles.main, actions && styles.beforeActions]}
         {...props}
       >
         {leading}
         <View style={styles.lines}>
-          <Body numberOfLines={1} {...titleProps}>
+          <Body numberOfLines={lines} {...titleProps}>
             {title}
           </Body>
-          {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
+          {subtitle ? (
+            <Caption numberOfLines={lines}>{subtitle}</Caption>
+          ) : null}
           {children}
         </View>
         {trailing}
-      </Pressable>
+      </Touchable>
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
@@ -81,6 +62,8 @@ const useStyles = themedStyles(colors => ({
   pressed: { backgroundColor: colors.panel },
   main: {
     flex: 1,
+    // A row that cannot be pressed is still there to be read.
+    opacity: 1,
     minHeight: size.row,
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Touchable } from './Controls';
+import { CountBadge } from './Notices';
 import { Caption, Glyph } from './Typography';
+import { spokenName } from './spokenName';
 import { size, themedStyles } from '../theme';
-
-const MOST_SHOWN = 99;
 
 const TabItem = ({ tab, isCurrent, onPress }) => {
   const styles = useStyles();
@@ -14,7 +14,7 @@ const TabItem = ({ tab, isCurrent, onPress }) => {
   return (
     <Touchable
       role="tab"
-      aria-label={count > 0 ? `${label}, ${countLabel}` : label}
+      aria-label={spokenName(label, count > 0 && countLabel)}
       aria-selected={isCurrent}
       onPress={onPress}
       style={styles.tab}
@@ -23,14 +23,7 @@ const TabItem = ({ tab, isCurrent, onPress }) => {
         <Glyph name={icon} color={color} />
         {count > 0 && (
           <View style={styles.countArea}>
-            <Caption
-              color="onFill"
-              weight="bold"
-              allowFontScaling={false}
-              style={styles.count}
-            >
-              {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
-            </Caption>
+            <CountBadge count={count} />
           </View>
         )}
       </View>
@@ -86,15 +79,5 @@ const useStyles = themedStyles(colors => ({
     left: 14,
     width: 36,
     alignItems: 'flex-start'
-  },
-  count: {
-    minWidth: 17,
-    paddingHorizontal: 4,
-    borderRadius: 9,
-    overflow: 'hidden',
-    fontSize: 11,
-    lineHeight: 17,
-    textAlign: 'center',
-    backgroundColor: colors.accent
   }
 }));

@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
   body: { fontSize: 16 },
   caption: { fontSize: 13 },
   title: { fontSize: 20 },
-  centered: { textAlign: 'center' }
+  centered: { maxWidth: '100%', textAlign: 'center' }
 });

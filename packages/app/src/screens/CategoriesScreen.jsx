@@ -2,24 +2,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryForm } from './messages/CategoryForm';
-import { NarrowPage } from './messages/NarrowPage';
 import { SYSTEM_WORDS, useNamedCategories } from './messages/names';
-import { IconButton } from '../components/Controls';
-import { ConfirmDialog, Dialog } from '../components/Dialogs';
-import { TitleHeader } from '../components/Headers';
+import { AddButton } from '../components/Controls';
+import { DeleteButton, Dialog } from '../components/Dialogs';
+import { TitledPage } from '../components/Headers';
 import { Portrait } from '../components/Portraits';
-import { ListRow, RowList } from '../components/Rows';
+import { RowList } from '../components/RowList';
+import { ListRow } from '../components/Rows';
 import { useCategories } from '../store/messageLists';
 import { useNotices } from '../store/notices';
 
 const ICONS = { inbox: 'inbox', sent: 'send' };
 
-const CategoryRow = ({ item, onRename, onDelete }) => {
+const CategoryRow = ({ item, onRename }) => {
   const { t } = useTranslation();
   const { id, name, system } = item;
+  const remove = useCategories(state => state.remove);
+  const showFailure = useNotices(state => state.showFailure);
   return (
     <ListRow
-      aria-label={name}
       leading={<Portrait icon={ICONS[SYSTEM_WORDS[id]] ?? 'folder'} />}
       title={name}
       subtitle={system && t('messages.categories.builtIn')}
@@ -27,11 +28,12 @@ const CategoryRow = ({ item, onRename, onDelete }) => {
       onPress={() => onRename({ category: item })}
       actions={
         !system && (
-          <IconButton
-            icon="trash-2"
-            color="inkMuted"
+          <DeleteButton
+            iconOnly
             label={t('messages.categories.delete', { name })}
-            onPress={() => onDelete(item)}
+            title={t('messages.categories.deleteTitle', { name })}
+            message={t('messages.categories.deleteMessage')}
+            onDelete={() => remove(id).catch(showFailure)}
           />
         )
       }
@@ -42,28 +44,26 @@ const CategoryRow = ({ item, onRename, onDelete }) => {
 export const CategoriesScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const categories = useNamedCategories();
-  const remove = useCategories(state => state.remove);
-  const showFailure = useNotices(state => state.showFailure);
+
   const [form, openForm] = useState(null);
-  const [doomed, askToDelete] = useState(null);
+
   const closeForm = () => openForm(null);
   return (
-    <NarrowPage>
-      <TitleHeader
-        title={t('messages.categories.title')}
-        onBack={navigation.goBack}
-      >
-        <IconButton
-          icon="plus"
-          color="accent"
-          label={t('messages.categories.new')}
-          onPress={() => openForm({})}
-        />
-      </TitleHeader>
+    <TitledPage
+      narrow
+      title={t('messages.categories.title')}
+      onBack={navigation.goBack}
+    >
+      <AddButton
+        label={t('messages.categories.new')}
+        onPress={() => openForm({})}
+      />
+
       <RowList
+        underAddButton
         items={categories}
         Row={CategoryRow}
-        rowProps={{ onRename: openForm, onDelete: askToDelete }}
+        rowProps={{ onRename: openForm }}
       />
       {form && (
         <Dialog
@@ -73,15 +73,6 @@ export const CategoriesScreen = ({ navigation }) => {
           <CategoryForm {...form} onSaved={closeForm} onCancel={closeForm} />
         </Dialog>
       )}
-      {doomed && (
-        <ConfirmDialog
-          title={t('messages.categories.deleteTitle', { name: doomed.name })}
-          message={t('messages.categories.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => remove(doomed.id).catch(showFailure)}
-          onClose={() => askToDelete(null)}
-        />
-      )}
-    </NarrowPage>
+    </TitledPage>
   );
 };

@@ -2,20 +2,19 @@ import { INBOX_ID } from '@jarang/shared/messages.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CategoryTabs } from './messages/CategoryTabs';
-import { MenuRows } from './messages/MenuRows';
 import { OfflineBanner } from './messages/PageStates';
 import { Thread, useThreadWith } from './messages/Thread';
 import { ThreadList } from './messages/ThreadList';
-import { ActionButton, IconButton } from '../components/Controls';
-import { Dialog } from '../components/Dialogs';
+import { AddButton, IconButton } from '../components/Controls';
+import { Dialog, MenuRows } from '../components/Dialogs';
 import { KeyboardClearPane } from '../components/KeyboardClearPane';
 import { EmptyState } from '../components/Notices';
 import { SplitPanes } from '../components/Panes';
 import { useCategories } from '../store/messageLists';
-import { size, space, themedStyles, useIsWide } from '../theme';
+import { space, useIsWide } from '../theme';
 
 const MANAGED = [
   { screen: 'Templates', icon: 'file-text', word: 'messages.templates.title' },
@@ -42,13 +41,12 @@ const ManageButton = ({ navigation }) => {
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Dialog title={t('messages.manage')} onClose={close}>
+        <Dialog
+          title={t('messages.manage')}
+          closeLabel={t('common.close')}
+          onClose={close}
+        >
           <MenuRows choices={choices} />
-          <ActionButton
-            kind="outlined"
-            label={t('common.cancel')}
-            onPress={close}
-          />
         </Dialog>
       )}
     </>
@@ -58,7 +56,7 @@ const ManageButton = ({ navigation }) => {
 /** The route's `recipientIds` name the open thread. */
 export const MessagesScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
+
   const isWide = useIsWide();
   const isFocused = useIsFocused();
   const thread = useThreadWith(route.params?.recipientIds);
@@ -89,18 +87,15 @@ export const MessagesScreen = ({ navigation, route }) => {
         <ManageButton navigation={navigation} />
       </View>
       <OfflineBanner />
+      <AddButton
+        label={t('messages.new')}
+        onPress={() => navigation.navigate('NewMessage')}
+      />
       <ThreadList
         key={categoryId}
         categoryId={categoryId}
         selectedId={thread?.id}
         onOpen={open}
-      />
-      <IconButton
-        icon="edit"
-        color="onFill"
-        label={t('messages.new')}
-        onPress={() => navigation.navigate('NewMessage')}
-        style={styles.compose}
       />
     </>
   );
@@ -114,15 +109,6 @@ export const MessagesScreen = ({ navigation, route }) => {
   return <SplitPanes list={list} detail={detail} />;
 };
 
-const useStyles = themedStyles(colors => ({
-  tools: { flexDirection: 'row', paddingRight: space.near },
-  compose: {
-    position: 'absolute',
-    right: space.gutter,
-    bottom: space.gutter,
-    width: size.row,
-    height: size.row,
-    borderRadius: size.row / 2,
-    backgroundColor: colors.accent
-  }
-}));
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', paddingRight: space.near }
+});

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { EmployeePicker } from './directory/EmployeePicker';
-import { NarrowPage } from './messages/NarrowPage';
 import { useNameOf } from './messages/names';
 import { Chip } from '../components/Choices';
 import { ActionButton } from '../components/Controls';
-import { TitleHeader } from '../components/Headers';
+import { TitledPage } from '../components/Headers';
 import { Caption } from '../components/Typography';
 import { useNotices } from '../store/notices';
 import { useOutbox } from '../store/outbox';
@@ -83,12 +82,12 @@ export const NewMessageScreen = ({ navigation, route }) => {
   };
 
   return (
-    <NarrowPage>
-      <TitleHeader
-        title={t(forwarded ? 'messages.forward' : 'messages.new')}
-        subtitle={forwarded?.body}
-        onBack={navigation.goBack}
-      />
+    <TitledPage
+      narrow
+      title={t(forwarded ? 'messages.forward' : 'messages.new')}
+      subtitle={forwarded?.body}
+      onBack={navigation.goBack}
+    >
       <View style={styles.picker}>
         <EmployeePicker
           onlyAccounts
@@ -105,7 +104,7 @@ export const NewMessageScreen = ({ navigation, route }) => {
           onPress={forwarded ? sendCopies : write}
         />
       </View>
-    </NarrowPage>
+    </TitledPage>
   );
 };
 

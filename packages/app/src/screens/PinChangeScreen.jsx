@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoosePin } from './pin/ChoosePin';
 import { EnterPin } from './pin/EnterPin';
-import { TitleHeader } from '../components/Headers';
-import { Page } from '../components/Panes';
+import { TitledPage } from '../components/Headers';
 import { useLock } from '../store/lock';
 
 /** Sets or changes the PIN, or with the parameter `turnOff` removes it. */
@@ -17,13 +16,12 @@ export const PinChangeScreen = ({ navigation, route }) => {
     ? () => removePin().then(leave)
     : () => setMayChoose(true);
   return (
-    <Page>
-      <TitleHeader title={t('pin.lock')} onBack={leave} />
+    <TitledPage title={t('pin.lock')} onBack={leave}>
       {mayChoose ? (
         <ChoosePin onDone={leave} />
       ) : (
         <EnterPin title={t('pin.currentTitle')} onRight={onRight} />
       )}
-    </Page>
+    </TitledPage>
   );
 };

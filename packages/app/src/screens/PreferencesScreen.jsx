@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AccountSection } from './settings/AccountSection';
 import { AppearanceSection } from './settings/AppearanceSection';
 import { CallsSection } from './settings/CallsSection';
 import { NotificationsSection } from './settings/NotificationsSection';
 import { SecuritySection } from './settings/SecuritySection';
-import { TitleHeader } from '../components/Headers';
-import { Column, Page } from '../components/Panes';
+import { TitledPage } from '../components/Headers';
+import { Column } from '../components/Panes';
 import { Rail } from '../components/Rail';
 import { Body } from '../components/Typography';
-import { space, useIsWide } from '../theme';
+import { size, space, themedStyles, useIsWide } from '../theme';
 
 const SECTIONS = [
   { name: 'calls', icon: 'phone', Section: CallsSection },
@@ -23,6 +23,7 @@ const SECTIONS = [
 
 export const PreferencesScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isWide = useIsWide();
   const [current, select] = useState(SECTIONS[0].name);
   const sections = SECTIONS.map(section => ({
@@ -31,9 +32,8 @@ export const PreferencesScreen = ({ navigation }) => {
   }));
   const shown = sections.filter(({ name }) => !isWide || name === current);
   return (
-    <Page>
-      <TitleHeader title={t('settings.title')} onBack={navigation.goBack} />
-      <View style={styles.panes}>
+    <TitledPage title={t('settings.title')} onBack={navigation.goBack}>
+      <View style={[styles.panes, isWide && styles.ruled]}>
         {isWide && (
           <Rail items={sections} current={current} onSelect={select} />
         )}
@@ -50,13 +50,14 @@ export const PreferencesScreen = ({ navigation }) => {
           </Column>
         </View>
       </View>
-    </Page>
+    </TitledPage>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   panes: { flex: 1, flexDirection: 'row' },
+  ruled: { borderTopWidth: 1, borderColor: colors.divider },
   content: { flex: 1 },
-  column: { maxWidth: 560, gap: 30 },
+  column: { maxWidth: size.list, gap: 30 },
   section: { gap: space.near }
-});
+}));

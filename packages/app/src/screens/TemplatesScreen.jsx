@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TemplateList } from './messages/TemplateList';
-import { ActionButton, IconButton } from '../components/Controls';
-import { TitleHeader } from '../components/Headers';
-import { Column, Page, SplitPanes } from '../components/Panes';
+import { ActionButton, AddButton } from '../components/Controls';
+import { TitledPage } from '../components/Headers';
+import { Column, SplitPanes } from '../components/Panes';
 import { Body, Title } from '../components/Typography';
 import { useTemplates } from '../store/messageLists';
 import { useIsWide } from '../theme';
@@ -36,20 +36,11 @@ export const TemplatesScreen = ({ navigation }) => {
 
   const list = (
     <>
-      <TitleHeader
-        title={t('messages.templates.title')}
-        onBack={navigation.goBack}
-      >
-        {shown && (
-          <IconButton
-            icon="plus"
-            color="accent"
-            label={t('messages.templates.new')}
-            onPress={edit}
-          />
-        )}
-      </TitleHeader>
+      {shown && (
+        <AddButton label={t('messages.templates.new')} onPress={edit} />
+      )}
       <TemplateList
+        underAddButton
         selectedId={isWide && shown?.id}
         onPick={isWide ? pick : edit}
         onNew={edit}
@@ -57,7 +48,10 @@ export const TemplatesScreen = ({ navigation }) => {
     </>
   );
   return (
-    <Page>
+    <TitledPage
+      title={t('messages.templates.title')}
+      onBack={navigation.goBack}
+    >
       {shown ? (
         <SplitPanes
           list={list}
@@ -66,6 +60,6 @@ export const TemplatesScreen = ({ navigation }) => {
       ) : (
         list
       )}
-    </Page>
+    </TitledPage>
   );
 };

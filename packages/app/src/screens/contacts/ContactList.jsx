@@ -2,14 +2,15 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../components/Controls';
+import { AddButton, IconButton } from '../../components/Controls';
 import { SearchField } from '../../components/Fields';
 import { EmptyState } from '../../components/Notices';
 import { Portrait } from '../../components/Portraits';
+import { RowList } from '../../components/RowList';
 import { ListRow } from '../../components/Rows';
+import { spokenName } from '../../components/spokenName';
 import { formatNumber } from '../../rules/formatNumber';
 import { space } from '../../theme';
-import { PagedList } from '../directory/PagedList';
 import { useContactSearch } from '../directory/useContactSearch';
 import { useSearchText } from '../directory/useSearchText';
 
@@ -17,7 +18,7 @@ const ContactRow = ({ item: { id, name, phones }, selectedId, onOpen }) => {
   const numbers = phones.map(phone => formatNumber(phone.number));
   return (
     <ListRow
-      aria-label={[name, ...numbers].join(', ')}
+      aria-label={spokenName(name, ...numbers)}
       leading={<Portrait name={name} />}
       title={name}
       subtitle={numbers.join(' · ')}
@@ -41,19 +42,16 @@ export const ContactList = ({ selectedId, onOpen, onAdd, onExchange }) => {
           onChangeText={onChangeText}
           style={styles.search}
         />
-        <IconButton
-          icon="user-plus"
-          color="accent"
-          label={t('contacts.add')}
-          onPress={onAdd}
-        />
+
         <IconButton
           icon="more-vertical"
           label={t('contacts.exchange')}
           onPress={onExchange}
         />
       </View>
-      <PagedList
+      <AddButton label={t('contacts.add')} onPress={onAdd} />
+      <RowList
+        underAddButton
         items={found}
         subject={query}
         Row={ContactRow}

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ExportContactsButton } from './ExportContactsButton';
 import { ImportContactsButton } from './ImportContactsButton';
-import { ActionButton } from '../../components/Controls';
 import { Dialog } from '../../components/Dialogs';
 import { Body, Caption } from '../../components/Typography';
 import { space } from '../../theme';
@@ -44,6 +43,7 @@ export const VcardDialog = ({ report, onImported, onClose }) => {
   return (
     <Dialog
       title={t(report ? 'contacts.report.title' : 'contacts.exchange')}
+      closeLabel={t('common.close')}
       onClose={onClose}
     >
       {report ? (
@@ -57,11 +57,6 @@ export const VcardDialog = ({ report, onImported, onClose }) => {
           </View>
         </>
       )}
-      <ActionButton
-        kind={report ? 'filled' : 'plain'}
-        label={t('common.close')}
-        onPress={onClose}
-      />
     </Dialog>
   );
 };

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EmployeeRow } from './EmployeeRow';
 import { NobodyFound } from './NobodyFound';
-import { PagedList } from './PagedList';
 import { useManualRefresh } from './useManualRefresh';
 import { IconButton } from '../../components/Controls';
 import { PullToRefresh } from '../../components/PullToRefresh';
+import { RowList } from '../../components/RowList';
 import { SectionHeading } from '../../components/Rows';
 import { Glyph } from '../../components/Typography';
 import { numbersOfEmployee } from '../../rules/callerName';
@@ -35,7 +35,7 @@ const BookmarkRow = ({ employee, onOpen }) => {
         <IconButton
           icon="info"
           color="accent"
-          label={t('directory.details')}
+          label={t('common.details')}
           onPress={open}
         />
       }
@@ -93,7 +93,7 @@ export const DirectoryList = memo(
       onPress: () => onFilter(NO_FILTERS)
     };
     return (
-      <PagedList
+      <RowList
         subject={JSON.stringify([query, filters])}
         items={items}
         Row={Row}

@@ -8,7 +8,8 @@ import { useEmployee } from './useEmployee';
 import { ControlKey } from '../../components/Keys';
 import { EmptyState, LoadingState } from '../../components/Notices';
 import { Column } from '../../components/Panes';
-import { Body, Caption, Title } from '../../components/Typography';
+import { PersonHead } from '../../components/Portraits';
+import { Body, Caption } from '../../components/Typography';
 import { numbersOfEmployee } from '../../rules/callerName';
 import { useAccount } from '../../store/account';
 import { useBookmarks } from '../../store/bookmarks';
@@ -19,11 +20,10 @@ import { space } from '../../theme';
 const Identity = ({ id, fullName, position, department, hasAccount }) => {
   const presence = usePresenceWord(id);
   return (
-    <View style={styles.identity}>
-      <PresencePortrait employeeId={id} name={fullName} size={100} />
-      <Title centered weight="medium" style={styles.name}>
-        {fullName}
-      </Title>
+    <PersonHead
+      portrait={<PresencePortrait employeeId={id} name={fullName} size={100} />}
+      title={fullName}
+    >
       {position ? <Body centered>{position}</Body> : null}
       {department ? (
         <Body centered color="inkMuted">
@@ -32,7 +32,7 @@ const Identity = ({ id, fullName, position, department, hasAccount }) => {
       ) : null}
       {/* The space keeps the buttons still until the word arrives. */}
       {hasAccount && <Caption weight="medium">{presence ?? ' '}</Caption>}
-    </View>
+    </PersonHead>
   );
 };
 
@@ -83,10 +83,10 @@ export const EmployeeDetails = ({ id }) => {
 
   const { extension, phones, email } = employee;
   return (
-    <Column style={styles.details}>
+    <Column>
       <Identity {...employee} />
       <Actions employee={employee} />
-      <View>
+      <View style={styles.numbers}>
         {extension ? (
           <NumberRow label={t('directory.extension')} number={extension} />
         ) : null}
@@ -105,17 +105,7 @@ export const EmployeeDetails = ({ id }) => {
 };
 
 const styles = StyleSheet.create({
-  details: { paddingHorizontal: 0, gap: space.near },
-  identity: {
-    alignItems: 'center',
-    gap: space.tight,
-    paddingHorizontal: space.gutter
-  },
-  name: { maxWidth: '100%', marginTop: space.near },
-  actions: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    paddingHorizontal: space.gutter
-  },
+  actions: { flexDirection: 'row', justifyContent: 'center' },
+  numbers: { marginHorizontal: -space.gutter },
   email: { gap: 2, paddingVertical: 8, paddingHorizontal: space.gutter }
 });

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EmployeeRow } from './EmployeeRow';
 import { NobodyFound } from './NobodyFound';
-import { PagedList } from './PagedList';
 import { useSearchText } from './useSearchText';
 import { SearchField } from '../../components/Fields';
 import { Portrait } from '../../components/Portraits';
+import { RowList } from '../../components/RowList';
 import { ListRow } from '../../components/Rows';
 import { SheetInput } from '../../components/SheetInput';
 import { Glyph } from '../../components/Typography';
@@ -65,14 +65,13 @@ export const EmployeePicker = ({
       />
       {offersNumber && (
         <ListRow
-          aria-label={`${t('directory.typedNumber')}, ${number}`}
           leading={<Portrait icon="hash" />}
           title={number}
           subtitle={t('directory.typedNumber')}
           onPress={() => onPickNumber(number)}
         />
       )}
-      <PagedList
+      <RowList
         inSheet={inSheet}
         subject={query}
         items={found}

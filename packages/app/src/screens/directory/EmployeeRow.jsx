@@ -1,6 +1,7 @@
 import { PresencePortrait, usePresenceWord } from './PresencePortrait';
 import { ListRow } from '../../components/Rows';
 import { Caption } from '../../components/Typography';
+import { spokenName } from '../../components/spokenName';
 
 /** `verb` starts the row's spoken name, and `mark` follows the extension. */
 export const EmployeeRow = ({ employee, verb, mark, ...props }) => {
@@ -8,9 +9,14 @@ export const EmployeeRow = ({ employee, verb, mark, ...props }) => {
   const presence = usePresenceWord(id);
   return (
     <ListRow
-      aria-label={[verb, fullName, position, department, extension, presence]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={spokenName(
+        verb,
+        fullName,
+        position,
+        department,
+        extension,
+        presence
+      )}
       leading={<PresencePortrait employeeId={id} name={fullName} />}
       title={fullName}
       subtitle={[position, department].filter(Boolean).join(' · ')}

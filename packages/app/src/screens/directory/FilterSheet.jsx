@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedList } from './PagedList';
 import { useSearchText } from './useSearchText';
 import { SearchField } from '../../components/Fields';
 import { EmptyState, LoadingState } from '../../components/Notices';
+import { RowList } from '../../components/RowList';
 import { ListRow } from '../../components/Rows';
 import { SheetInput } from '../../components/SheetInput';
 import { Sheet } from '../../components/Sheets';
@@ -61,7 +61,7 @@ const Choices = ({ field, filters, onChoose }) => {
         value={text}
         onChangeText={onChangeText}
       />
-      <PagedList
+      <RowList
         inSheet
         subject={query}
         items={items}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/Rows';
 import { Glyph } from '../../components/Typography';
+import { spokenName } from '../../components/spokenName';
 import { formatNumber } from '../../rules/formatNumber';
 import { useCalls } from '../../store/calls';
 
@@ -11,7 +12,7 @@ export const NumberRow = ({ label, number }) => {
   const dial = useCalls(state => state.dial);
   return (
     <ListRow
-      aria-label={[t('calls.call'), label, number].join(', ')}
+      aria-label={spokenName(t('calls.call'), formatNumber(number), label)}
       title={formatNumber(number)}
       subtitle={label}
       trailing={<Glyph name="phone" color="positive" />}

@@ -8,7 +8,7 @@ import { usePresence } from '../../store/presence';
 
 const DOT_COLORS = {
   available: 'positive',
-  on_call: 'caution',
+  on_call: 'busy',
   dnd: 'negative',
   offline: 'outline'
 };

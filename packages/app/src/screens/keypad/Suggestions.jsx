@@ -1,5 +1,6 @@
 import { ListRow } from '../../components/Rows';
 import { Glyph } from '../../components/Typography';
+import { spokenName } from '../../components/spokenName';
 import { formatNumber } from '../../rules/formatNumber';
 import { suggestionsFor } from '../../rules/keypadSuggestions';
 import { useAccount } from '../../store/account';
@@ -13,7 +14,7 @@ import { useContactSearch } from '../directory/useContactSearch';
 
 const Suggestion = ({ id, name, number, onPick }) => (
   <ListRow
-    aria-label={[name, number, usePresenceWord(id)].filter(Boolean).join(', ')}
+    aria-label={spokenName(name, formatNumber(number), usePresenceWord(id))}
     leading={<PresencePortrait employeeId={id} name={name} />}
     title={name}
     subtitle={formatNumber(number)}

@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/shallow';
 
 import { useNamedCategories } from './names';
 import { Chip } from '../../components/Choices';
+import { spokenName } from '../../components/spokenName';
 import { unreadCountsOf } from '../../rules/mailbox';
 import { useMailbox } from '../../store/mailbox';
 import { useOutbox } from '../../store/outbox';
@@ -31,7 +32,7 @@ export const CategoryTabs = ({ value, onChange }) => {
         key={id}
         role="tab"
         label={count > 0 ? `${name} · ${count}` : name}
-        aria-label={facts.filter(Boolean).join(', ')}
+        aria-label={spokenName(...facts)}
         icon={warns && 'alert-circle'}
         selected={id === value}
         aria-selected={id === value}

@@ -52,7 +52,8 @@ export const Composer = ({ thread }) => {
   const insert = template => {
     append(thread, template.body);
     setPicking(false);
-    input.current?.focus();
+    // The sheet holds the focus until it has gone.
+    requestAnimationFrame(() => input.current?.focus());
   };
 
   return (

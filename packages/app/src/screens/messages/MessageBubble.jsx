@@ -3,8 +3,9 @@ import { View } from 'react-native';
 
 import { DeliveryMark } from './Marks';
 import { useNameOf, useOwnId } from './names';
-import { Touchable } from '../../components/Controls';
+import { IconButton, Touchable } from '../../components/Controls';
 import { Body, Caption, Glyph } from '../../components/Typography';
+import { spokenName } from '../../components/spokenName';
 import { markOf } from '../../rules/messageRows';
 import { formatClock } from '../../rules/times';
 import { useOutbox } from '../../store/outbox';
@@ -27,15 +28,23 @@ export const MessageBubble = ({ message, showsSender, onOpenMenu }) => {
   const origin =
     originalSenderId &&
     t('messages.forwardedFrom', { name: nameOf(originalSenderId) });
-  const markWord = isOwn && t(`messages.marks.${markOf(message)}`);
+  const markWord =
+    isOwn &&
+    t(hasFailed ? 'messages.tapToRetry' : `messages.marks.${markOf(message)}`);
   const openMenu = () => onOpenMenu(id);
 
   return (
     <View style={isOwn ? styles.ownSide : styles.theirSide}>
+      {hasFailed && (
+        <IconButton
+          icon="more-vertical"
+          color="inkMuted"
+          label={t('messages.actions')}
+          onPress={openMenu}
+        />
+      )}
       <Touchable
-        aria-label={[sender, origin, body, time, markWord]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={spokenName(sender, origin, body, time, markWord)}
         accessibilityActions={[
           { name: 'longpress', label: t('messages.actions') }
         ]}
@@ -74,10 +83,15 @@ export const MessageBubble = ({ message, showsSender, onOpenMenu }) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  ownSide: { alignItems: 'flex-end' },
+  ownSide: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end'
+  },
   theirSide: { alignItems: 'flex-start' },
   bubble: {
     maxWidth: '85%',
+    flexShrink: 1,
     minHeight: size.touch,
     justifyContent: 'center',
     gap: 2,

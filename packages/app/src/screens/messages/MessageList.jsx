@@ -8,7 +8,7 @@ import { MessageMenu } from './MessageMenu';
 import { NextPageState } from './PageStates';
 import { useReading } from './useReading';
 import { IconButton } from '../../components/Controls';
-import { RowList } from '../../components/Rows';
+import { RowList } from '../../components/RowList';
 import { Caption } from '../../components/Typography';
 import { formatDay } from '../../rules/times';
 import { size, space, themedStyles } from '../../theme';
@@ -73,6 +73,7 @@ export const MessageList = ({ threadId, rows, isGroup, earlier }) => {
   return (
     <>
       <RowList
+        whole
         ref={list}
         items={rows}
         Row={MessageRow}

@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryForm } from './CategoryForm';
-import { MenuRows } from './MenuRows';
 import { useNamedCategories, useOwnId } from './names';
 import { RadioList } from '../../components/Choices';
 import { ActionButton } from '../../components/Controls';
-import { Dialog } from '../../components/Dialogs';
+import { Dialog, MenuRows } from '../../components/Dialogs';
 import { Caption } from '../../components/Typography';
 import { useRuntime } from '../../context';
 import { useMailbox } from '../../store/mailbox';
@@ -106,7 +105,11 @@ export const MessageMenu = ({ message, onClose }) => {
   };
 
   return (
-    <Dialog title={t(TITLES[step])} onClose={onClose}>
+    <Dialog
+      title={t(TITLES[step])}
+      closeLabel={step !== 'newCategory' && t('common.close')}
+      onClose={onClose}
+    >
       <Caption numberOfLines={2}>{message.body}</Caption>
       {step === 'actions' && (
         <Actions
@@ -122,14 +125,8 @@ export const MessageMenu = ({ message, onClose }) => {
           onNew={() => setStep('newCategory')}
         />
       )}
-      {step === 'newCategory' ? (
+      {step === 'newCategory' && (
         <CategoryForm onSaved={moveTo} onCancel={onClose} />
-      ) : (
-        <ActionButton
-          kind="outlined"
-          label={t('common.cancel')}
-          onPress={onClose}
-        />
       )}
     </Dialog>
   );

@@ -65,7 +65,7 @@ export const NextPageState = ({ status, hasMore, retry }) => {
 };
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: space.near, marginVertical: space.tight },
+  banner: { marginHorizontal: space.gutter, marginVertical: space.tight },
   // As high with nothing to say, so that the rows beside it stay put.
   edge: {
     minHeight: size.touch,

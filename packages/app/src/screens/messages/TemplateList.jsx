@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, LoadingState } from '../../components/Notices';
-import { ListRow, RowList } from '../../components/Rows';
+import { RowList } from '../../components/RowList';
+import { ListRow } from '../../components/Rows';
 import { Caption } from '../../components/Typography';
+import { spokenName } from '../../components/spokenName';
 import { useAccount } from '../../store/account';
 import { useTemplates } from '../../store/messageLists';
 
 const TemplateRow = ({ item, selectedId, onPick }) => (
   <ListRow
-    aria-label={`${item.title}, ${item.body}`}
+    aria-label={spokenName(item.title, item.body)}
     title={item.title}
     selected={item.id === selectedId}
     onPress={() => onPick(item)}

@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -7,8 +6,6 @@ import { ActionButton } from '../../components/Controls';
 import { Sheet } from '../../components/Sheets';
 import { useTemplates } from '../../store/messageLists';
 import { space } from '../../theme';
-
-const renderScroller = props => <BottomSheetScrollView {...props} />;
 
 export const TemplateSheet = ({ onPick, onClose }) => {
   const { t } = useTranslation();
@@ -21,7 +18,7 @@ export const TemplateSheet = ({ onPick, onClose }) => {
   return (
     <Sheet title={t('messages.templates.title')} height="65%" onClose={onClose}>
       <TemplateList
-        renderScrollComponent={renderScroller}
+        inSheet
         onPick={onPick}
         onNew={() => leaveFor('TemplateEditor')}
       />

@@ -5,12 +5,13 @@ import { View } from 'react-native';
 
 import { ThreadPortrait } from './Marks';
 import { useNameOf, useThreadTitle } from './names';
-import { ActionButton, IconButton, Touchable } from '../../components/Controls';
+import { IconButton, Touchable } from '../../components/Controls';
 import { Dialog } from '../../components/Dialogs';
 import { BackButton } from '../../components/Headers';
 import { Body, Caption } from '../../components/Typography';
+import { spokenName } from '../../components/spokenName';
 import { useCalls } from '../../store/calls';
-import { size, space, themedStyles } from '../../theme';
+import { BAR_TEXT_SCALE, size, space, themedStyles } from '../../theme';
 import { usePresenceWord } from '../directory/PresencePortrait';
 import { useEmployee } from '../directory/useEmployee';
 
@@ -18,15 +19,10 @@ const Participants = ({ title, recipientIds, onClose }) => {
   const { t } = useTranslation();
   const names = recipientIds.map(useNameOf()).sort();
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} closeLabel={t('common.close')} onClose={onClose}>
       <Body style={useStyles().names}>
         {[t('messages.you'), ...names].join('\n')}
       </Body>
-      <ActionButton
-        kind="outlined"
-        label={t('common.close')}
-        onPress={onClose}
-      />
     </Dialog>
   );
 };
@@ -52,7 +48,7 @@ export const ThreadHeader = ({ recipientIds, onBack }) => {
     <View style={styles.bar}>
       {onBack && <BackButton onPress={onBack} />}
       <Touchable
-        aria-label={[title, detail].filter(Boolean).join(', ')}
+        aria-label={spokenName(title, detail)}
         onPress={() =>
           colleague
             ? navigation.navigate('Employee', { id: colleagueId })
@@ -62,16 +58,24 @@ export const ThreadHeader = ({ recipientIds, onBack }) => {
       >
         <ThreadPortrait recipientIds={recipientIds} />
         <View style={styles.lines}>
-          <Body weight="bold" numberOfLines={1}>
+          <Body
+            weight="bold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {title}
           </Body>
-          {detail ? <Caption numberOfLines={1}>{detail}</Caption> : null}
+          {detail ? (
+            <Caption numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+              {detail}
+            </Caption>
+          ) : null}
         </View>
       </Touchable>
       {number ? (
         <IconButton
           icon="phone"
-          color="accent"
+          color="positive"
           label={t('calls.call')}
           onPress={() => dial(number)}
         />

@@ -7,17 +7,13 @@ import { ThreadRow } from './ThreadRow';
 import { SYSTEM_WORDS, useOwnId } from './names';
 import { useOnDemand } from './useOnDemand';
 import { EmptyState } from '../../components/Notices';
-import { RowList } from '../../components/Rows';
+import { RowList } from '../../components/RowList';
 import { floorOf } from '../../rules/mailbox';
 import { threadRows } from '../../rules/messageRows';
 import { useAccount } from '../../store/account';
 import { useDrafts } from '../../store/drafts';
 import { useMailbox } from '../../store/mailbox';
 import { useOutbox } from '../../store/outbox';
-import { space } from '../../theme';
-
-// With the list's own foot, this keeps the last row clear of the round button.
-const ROOM_BELOW = { paddingBottom: space.wide };
 
 const useThreadRows = (categoryId, floor) => {
   const userId = useOwnId();
@@ -74,10 +70,12 @@ export const ThreadList = ({ categoryId, selectedId, onOpen }) => {
   );
   return (
     <RowList
+      whole
+      underAddButton
       items={rows}
       Row={ThreadRow}
       rowProps={{ selectedId, onOpen }}
-      contentContainerStyle={ROOM_BELOW}
+
       onEndReached={earlier.load}
       ListFooterComponent={<NextPageState {...earlier} />}
       empty={

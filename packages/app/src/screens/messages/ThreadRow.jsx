@@ -1,17 +1,17 @@
 import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DeliveryMark, ThreadPortrait } from './Marks';
 import { useNameOf, useOwnId, useThreadTitle } from './names';
+import { CountBadge } from '../../components/Notices';
 import { ListRow } from '../../components/Rows';
 import { Caption } from '../../components/Typography';
+import { spokenName } from '../../components/spokenName';
 import { formatListTime, markOf } from '../../rules/messageRows';
 import { useDrafts } from '../../store/drafts';
-import { space, themedStyles } from '../../theme';
-
-const MOST_COUNTED = 99;
+import { space } from '../../theme';
 
 /** The row's second line, as `{ lead, text }`: a draft comes before a message. */
 const usePreview = ({ id, recipientIds, message }) => {
@@ -27,15 +27,9 @@ const usePreview = ({ id, recipientIds, message }) => {
   return { lead: recipientIds.length > 1 ? nameOf(senderId) : null, text };
 };
 
-const UnreadDot = ({ count }) => (
-  <Caption color="onFill" weight="bold" centered style={useStyles().dot}>
-    {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
-  </Caption>
-);
-
 export const ThreadRow = memo(({ item, selectedId, onOpen }) => {
   const { t, i18n } = useTranslation();
-  const styles = useStyles();
+
   const { id, recipientIds, message, unreadCount } = item;
   const title = useThreadTitle(recipientIds);
   const { lead, text, isDraft } = usePreview(item);
@@ -43,16 +37,16 @@ export const ThreadRow = memo(({ item, selectedId, onOpen }) => {
   const mark = useOwnId() === message?.senderId && markOf(message);
   const time = message && formatListTime(message.sentAt, i18n);
   const isUnread = unreadCount > 0;
-  const facts = [
+  const name = spokenName(
     title,
-    isUnread && t('common.unread', { count: unreadCount }),
     prefix + text,
     time,
+    isUnread && t('common.unread', { count: unreadCount }),
     mark && t(`messages.marks.${mark}`)
-  ];
+  );
   return (
     <ListRow
-      aria-label={facts.filter(Boolean).join(', ')}
+      aria-label={name}
       leading={<ThreadPortrait recipientIds={recipientIds} />}
       title={title}
       titleProps={{ weight: isUnread ? 'bold' : 'regular' }}
@@ -63,7 +57,7 @@ export const ThreadRow = memo(({ item, selectedId, onOpen }) => {
           <Caption color={isUnread ? 'accent' : 'inkMuted'}>{time}</Caption>
           <View style={styles.marks}>
             {mark && <DeliveryMark mark={mark} />}
-            {isUnread && <UnreadDot count={unreadCount} />}
+            {isUnread && <CountBadge count={unreadCount} />}
           </View>
         </View>
       }
@@ -76,21 +70,12 @@ export const ThreadRow = memo(({ item, selectedId, onOpen }) => {
   );
 }, isEqual);
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   side: { alignItems: 'flex-end', gap: 3 },
   marks: {
     minHeight: 20,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.tight
-  },
-  dot: {
-    minWidth: 20,
-    paddingHorizontal: space.tight,
-    borderRadius: 10,
-    overflow: 'hidden',
-    fontSize: 12,
-    lineHeight: 20,
-    backgroundColor: colors.accent
   }
-}));
+});

@@ -73,6 +73,7 @@ export const PinPad = ({
           aria-disabled={isBlocked && Platform.OS === 'web'}
           autoFocus={Platform.OS === 'web'}
           autoComplete="off"
+          placeholder={'–'.repeat(length ?? MIN_PIN_LENGTH)}
           inputMode="none"
           value={pin}
           onChangeText={change}

@@ -14,7 +14,7 @@ export const CallsSection = ({ navigation }) => {
         hint={t('settings.doNotDisturbHint')}
       />
       <LinkOption
-        label={t('settings.recordings')}
+        label={t('recordings.title')}
         onPress={() => navigation.navigate('Recordings')}
       />
       {claim && (

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RadioList } from '../../components/Choices';
-import { ActionButton } from '../../components/Controls';
 import { Dialog } from '../../components/Dialogs';
 import { ControlKey } from '../../components/Keys';
 import { useAudioRoute } from '../../store/audioRoute';
@@ -12,7 +11,11 @@ const HEADSET_ICONS = { bluetooth: 'bluetooth', wired: 'headphones' };
 const RouteDialog = ({ routes, currentId, onSelect, onClose }) => {
   const { t } = useTranslation();
   return (
-    <Dialog title={t('telephony.audio')} onClose={onClose}>
+    <Dialog
+      title={t('telephony.audio')}
+      closeLabel={t('common.close')}
+      onClose={onClose}
+    >
       <RadioList
         label={t('telephony.hearThrough')}
         options={routes.map(({ id, kind, name }) => ({
@@ -24,11 +27,6 @@ const RouteDialog = ({ routes, currentId, onSelect, onClose }) => {
           onClose();
           onSelect(id);
         }}
-      />
-      <ActionButton
-        kind="outlined"
-        label={t('common.close')}
-        onPress={onClose}
       />
     </Dialog>
   );

@@ -1,0 +1,7 @@
+// On a phone the system moves the focus and presses what has it.
+export const useHeldFocus = () => undefined;
+export const useReturnedFocus = () => {};
+export const useRememberedFocus = () => undefined;
+export const useRowKeys = () => {};
+export const useMenuFocus = () => undefined;
+export const spaceKeyProps = () => undefined;
