@@ -25,7 +25,7 @@ const selectAccounts = (db, condition) =>
     .where(condition)
     .orderBy(accounts.disabled);
 
-const findByUsername = async (db, username) =>
+export const findByUsername = async (db, username) =>
   (await selectAccounts(db, eq(accounts.username, username.toLowerCase())))[0];
 
 // Extensions get reused, so the enabled holder comes before a leaver.
@@ -48,12 +48,6 @@ export const identify = async (db, usernameOrExtension) => {
   };
 };
 
-export const requireAccount = async (db, username) => {
-  const account = await findByUsername(db, username.trim());
-  if (account) return account;
-  throw new Refusal('not_found', `There is no account named "${username}".`);
-};
-
 /** Adds an account, for a new employee or the one with `id`. Gives the id. */
 export const addAccount = async (
   { db, config },
@@ -69,6 +63,16 @@ export const addAccount = async (
       throw new Refusal(
         'conflict',
         `Extension ${employee.extension} belongs to ${holder.username}.`
+      );
+    }
+    // Signing in looks for a username first, so this one would hide them.
+    if (
+      username !== employee.extension &&
+      (await findByExtension(tx, username))
+    ) {
+      throw new Refusal(
+        'conflict',
+        `The username "${username}" is someone else's extension.`
       );
     }
     const [{ id }] = await tx

@@ -5,14 +5,14 @@ import {
 import { Refusal } from '@jarang/shared/errors.js';
 import { text } from '@jarang/shared/fields.js';
 import { stripNumber } from '@jarang/shared/numbers.js';
-import { eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { object } from 'yup';
 
 import { accountNamed } from './accountNamed.js';
 import { printTable, readSecret } from './terminal.js';
 import { addAccount, setSipSecret } from '../accounts/queries.js';
 import { accounts } from '../accounts/tables.js';
-import { cleanText, employeeFields } from '../directory/fields.js';
+import { cleanText, employeeFields, foldName } from '../directory/fields.js';
 import { publicEmployeeColumns } from '../directory/queries.js';
 import { employees } from '../directory/tables.js';
 import { validate } from '../http/validate.js';
@@ -32,6 +32,25 @@ const newAccountSchema = object({
 const tidy = value => cleanText(value ?? '') || undefined;
 const tidyNumber = value => tidy(stripNumber(value?.normalize('NFKC') ?? ''));
 
+const selectStaff = (db, columns, ...conditions) =>
+  db
+    .select(columns)
+    .from(employees)
+    .leftJoin(accounts, eq(accounts.id, employees.id))
+    .where(and(eq(employees.removed, false), ...conditions))
+    .orderBy(employees.fullName);
+
+/** The entry that a staff list without usernames made for this person. */
+const findEntry = async (db, { fullName, extension }) => {
+  const entries = await selectStaff(
+    db,
+    publicEmployeeColumns,
+    eq(employees.extension, extension),
+    isNull(accounts.id)
+  );
+  return entries.find(entry => foldName(entry.fullName) === foldName(fullName));
+};
+
 const add = async (services, username, options) => {
   const account = validate(newAccountSchema, {
     username: tidy(username),
@@ -43,7 +62,8 @@ const add = async (services, username, options) => {
     recoveryMobile: tidyNumber(options.mobile),
     password: options.passwordStdin ? await readSecret('password') : undefined
   });
-  await addAccount(services, account);
+  const entry = await findEntry(services.db, account);
+  await addAccount(services, { ...account, id: entry?.id });
   console.log(
     `Added ${account.username} on extension ${account.extension}. Calls need its SIP secret: npm run admin -- sip-secret ${account.username}`
   );
@@ -56,14 +76,6 @@ const accountState = sql`case
   when ${accounts.sealedSipSecret} is null then 'no SIP secret'
   when ${accounts.passwordHash} is null then 'needs a code'
   else 'ready' end`;
-
-const selectStaff = (db, columns) =>
-  db
-    .select(columns)
-    .from(employees)
-    .leftJoin(accounts, eq(accounts.id, employees.id))
-    .where(eq(employees.removed, false))
-    .orderBy(employees.fullName);
 
 const JSON_COLUMNS = {
   ...publicEmployeeColumns,

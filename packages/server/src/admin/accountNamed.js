@@ -1,7 +1,8 @@
+import { Refusal } from '@jarang/shared/errors.js';
 import { stripNumber } from '@jarang/shared/numbers.js';
 import { eq, or, sql } from 'drizzle-orm';
 
-import { requireAccount } from '../accounts/queries.js';
+import { findByUsername } from '../accounts/queries.js';
 import { accounts } from '../accounts/tables.js';
 import { cleanText } from '../directory/fields.js';
 import { employees } from '../directory/tables.js';
@@ -29,13 +30,9 @@ const usernamesFitting = async (db, text) => {
  */
 export const accountNamed = async (db, typed) => {
   const text = cleanText(typed);
-  try {
-    return await requireAccount(db, text);
-  } catch (error) {
-    if (error.code !== 'not_found') throw error;
-    const meant = await usernamesFitting(db, text);
-    if (meant.length > 0)
-      error.message += ` Did you mean ${meant.join(' or ')}?`;
-    throw error;
-  }
+  const account = await findByUsername(db, text);
+  if (account) return account;
+  const meant = await usernamesFitting(db, text);
+  const hint = meant.length > 0 ? ` Did you mean ${meant.join(' or ')}?` : '';
+  throw new Refusal('not_found', `There is no account named "${text}".${hint}`);
 };

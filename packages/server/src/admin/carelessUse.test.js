@@ -59,10 +59,23 @@ test('pasted names and numbers are stored as if typed with care', async () => {
   });
 });
 
+test('add gives an account to the entry that an import made', async () => {
+  await server.admin([
+    'add',
+    'post',
+    '--name=Posti qorovul',
+    '--extension=0101'
+  ]);
+  expect((await people()).filter(it => it.extension === '0101')).toMatchObject([
+    { username: 'post', department: 'Xavfsizlik' }
+  ]);
+});
+
 test.each([
   [['remove', '20-44'], 'named "20-44". Did you mean a.rahimov?'],
   [['code', 'Петрова\nОльга'], 'Did you mean o.petrova?'],
   [['add', 'x', '--name=\u200b', '--extension=11'], 'name is a required'],
+  [['add', '2044', '--name=X', '--extension=11'], "someone else's extension"],
   [['lst'], 'Did you mean list?'],
   [['forget-secrets'], 'no SIP secret was erased']
 ])('%j is refused in one line', async (args, text) => {

@@ -17,6 +17,16 @@ export const cleanText = text =>
     .trim()
     .normalize();
 
+/** A name without its letter case, apostrophes and word order. */
+export const foldName = name =>
+  name
+    .toLowerCase()
+    .replace(/['`´ʻʼ‘’]/g, '')
+    .replaceAll('ё', 'е')
+    .split(/\s+/)
+    .sort()
+    .join(' ');
+
 /** What an administrator may write in each field of an employee. */
 export const employeeFields = {
   username: trimmedText()

@@ -5,16 +5,7 @@ import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 
 import { cleanCell } from './cells.js';
-
-/** A name without its letter case, apostrophes and word order. */
-const foldName = name =>
-  name
-    .toLowerCase()
-    .replace(/['`´ʻʼ‘’]/g, '')
-    .replaceAll('ё', 'е')
-    .split(/\s+/)
-    .sort()
-    .join(' ');
+import { foldName } from '../directory/fields.js';
 
 // A spreadsheet turns 0017 into 17.
 const foldNumber = number => number.toLowerCase().replace(/^0+(?=.)/, '');
