@@ -4,20 +4,22 @@ import { findChromium } from './programs.js';
 import { secondsOfTone, writeToneFile } from './tones.js';
 
 /** A Chromium that can reach loopback only, and whose microphone hears a tone. */
-export const launchChromium = (hertz, extraArgs = []) =>
-  chromium.launch({
-    executablePath: findChromium(),
-    args: [
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
-      '--no-proxy-server',
-      '--disable-quic',
-      '--allow-loopback-in-peer-connection',
-      '--autoplay-policy=no-user-gesture-required',
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-audio-capture=${writeToneFile(hertz)}`,
-      ...extraArgs
-    ]
-  });
+export const chromiumOptions = (hertz, extraArgs = []) => ({
+  executablePath: findChromium(),
+  args: [
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    '--no-proxy-server',
+    '--disable-quic',
+    '--allow-loopback-in-peer-connection',
+    '--autoplay-policy=no-user-gesture-required',
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-audio-capture=${writeToneFile(hertz)}`,
+    ...extraArgs
+  ]
+});
+
+export const launchChromium = (hertz, extraArgs) =>
+  chromium.launch(chromiumOptions(hertz, extraArgs));
 
 /** An init script that notes what the page plays and which microphones it opens. */
 export const watchAudio = () => {
