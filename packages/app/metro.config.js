@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The whole script is still fetched at once, but a module runs at its first use.
+config.transformer.getTransformOptions = async (_, { platform }) => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === 'web'
+  }
+});
+
+module.exports = config;
