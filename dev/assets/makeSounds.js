@@ -25,8 +25,11 @@ const MELODY = [784, 988, 1175, 988, 0, 784, 988, 1568];
 const ringtone = time =>
   sum(MELODY.map((hertz, beat) => bell(hertz, time - beat * 0.16)));
 
+// Nine bits a sample are as clean as a phone line, and they compress well.
+const coarsened = levelAt => time => Math.round(levelAt(time) * 256) / 256;
+
 const SOUNDS = {
-  ringtone: synthesizeWav(16_000, 2.8, ringtone),
+  ringtone: synthesizeWav(11_025, 2.8, coarsened(ringtone)),
   ringback: synthesizeWav(8000, 4.5, beeps([0.3], 1)),
   waiting: synthesizeWav(8000, 4, beeps([0, 0.35], 0.15)),
   ended: synthesizeWav(8000, 1.1, beeps([0, 0.4, 0.8], 0.22))

@@ -7,7 +7,7 @@ import zlib from 'node:zlib';
 
 const COMPRESSORS = {
   br: promisify(zlib.brotliCompress),
-  gz: promisify(zlib.gzip)
+  gz: bytes => promisify(zlib.gzip)(bytes, { level: 9 })
 };
 
 const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -24,7 +24,7 @@ if (status !== 0) process.exit(status ?? 1);
 const files = await readdir('dist', { recursive: true });
 await Promise.all(
   files
-    .filter(file => /\.(js|ttf)$/.test(file))
+    .filter(file => /\.(ico|js|ttf|wav)$/.test(file))
     .flatMap(file =>
       Object.entries(COMPRESSORS).map(async ([suffix, compress]) =>
         writeFile(
