@@ -53,12 +53,12 @@ export const openChunkedList = (storage, name) => {
       const numbers = (await storage.keys(keyOf('')))
         .map(key => Number(key.slice(keyOf('').length)))
         .sort((a, b) => b - a);
-      chunks = await Promise.all(
-        numbers.map(async number => ({
-          number,
-          rows: await storage.get(keyOf(number))
-        }))
-      );
+      const read = [];
+      // One at a time, so that a long list does not hold up the line's secret.
+      for (const number of numbers) {
+        read.push({ number, rows: await storage.get(keyOf(number)) });
+      }
+      chunks = read;
     }),
 
     /** Takes rows that are not in the list yet, newest first. */
