@@ -3,7 +3,10 @@
 const SLICE_MS = 12;
 const ITEMS_PER_STEP = 250;
 
-const nextTask = () => new Promise(resolve => setTimeout(resolve));
+// A browser stretches a chain of timers, to a second each in a hidden tab.
+const nextTask = () =>
+  globalThis.scheduler?.postTask(() => {}) ??
+  new Promise(resolve => setTimeout(resolve));
 
 /** Runs `work` a few milliseconds at a time, so that taps and calls get in. */
 export const runInSlices = async work => {
