@@ -81,5 +81,5 @@ export const soundingTones = page =>
   page.evaluate(() =>
     [...window.players]
       .filter(player => player.src && !player.paused)
-      .map(player => /sounds\/(\w+)/.exec(player.src)?.[1])
+      .map(player => player.title)
   );
