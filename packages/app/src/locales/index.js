@@ -1,5 +1,4 @@
-// Hermes lacks plural rules, and i18next would pick wrong Russian forms.
-import 'intl-pluralrules';
+import './pluralRules';
 import { createInstance } from 'i18next';
 import mapValues from 'lodash/mapValues';
 import merge from 'lodash/merge';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import { modelName, osName, osVersion } from 'expo-device';
 import { getLocales } from 'expo-localization';
 
 import { alerts } from './alerts';
 import { createApi } from './api';
 import { createContactAdapters } from './contactAdapters';
+import { deviceName } from './deviceName';
 import { foreground } from './foreground';
 import { claimInstance } from './instance';
 import { links } from './links';
@@ -31,7 +31,7 @@ export const createDeviceAdapters = () => ({
   createApi,
   createRealtime,
   defaultServerAddress: ownServerAddress,
-  deviceName: [modelName, osName, osVersion].filter(Boolean).join(' '),
+  deviceName,
   foreground,
   links,
   locales: getLocales().map(locale => locale.languageTag),

@@ -1,0 +1,1 @@
+// Browsers have plural rules of their own.

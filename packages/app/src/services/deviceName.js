@@ -1,0 +1,5 @@
+import { modelName, osName, osVersion } from 'expo-device';
+
+export const deviceName = [modelName, osName, osVersion]
+  .filter(Boolean)
+  .join(' ');
