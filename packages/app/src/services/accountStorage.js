@@ -1,5 +1,7 @@
 const PREFIX = 'account/';
 
+export const isAccountKey = key => key.startsWith(PREFIX);
+
 const accountKeys = async (storage, start = '') =>
   (await storage.getAllKeys()).filter(key => key.startsWith(PREFIX + start));
 
