@@ -15,7 +15,7 @@ const playAndDecode = async page => {
   await expect(page.getByRole('slider')).not.toHaveValue('0');
   await button(page, 'Pause').click();
   return page.evaluate(async () => {
-    const { src } = [...window.players].find(it => it.src.startsWith('blob:'));
+    const { src } = [...window.players].find(it => it.src && !it.title);
     const bytes = await (await fetch(src)).arrayBuffer();
     const context = new OfflineAudioContext(1, 1, 8000);
     const sound = await context.decodeAudioData(bytes);
