@@ -11,7 +11,6 @@ export const createPushChannel = () => {
   const events = createEmitter();
 
   const register = ({ token, api, realtime }) => {
-    let isTokenStored = false;
     let isWanted = true;
     let retryTimer = null;
 
@@ -27,9 +26,11 @@ export const createPushChannel = () => {
       clearTimeout(retryTimer);
       if (!isWanted || !realtime.isConnected()) return;
       try {
-        if (!isTokenStored) await api.post('/push/register', { token });
-        isTokenStored = true;
-        const { calls } = await realtime.request(PUSH_EVENTS.listen, {});
+        const { isRegistered, calls } = await realtime.request(
+          PUSH_EVENTS.listen,
+          {}
+        );
+        if (!isRegistered) await api.post('/push/register', { token });
         if (isWanted) calls.forEach(announce);
       } catch {
         if (isWanted) retryTimer = setTimeout(listen, RETRY_MS);
@@ -38,10 +39,6 @@ export const createPushChannel = () => {
 
     const subscriptions = [
       realtime.on('connect', listen),
-      // The server ends a socket with its sign-in, and forgets the push token.
-      realtime.on('disconnect', reason => {
-        if (reason === 'io server disconnect') isTokenStored = false;
-      }),
       realtime.on(PUSH_EVENTS.call, announce),
       realtime.on('message:new', ({ id }) => events.emit('message', { id }))
     ];

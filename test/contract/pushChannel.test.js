@@ -27,11 +27,18 @@ const openReal = async () => {
       new Promise(resolve => {
         const realtime = createRealtime(link);
         const leave = () => [stop, realtime.close].forEach(step => step());
-        const request = (...args) =>
-          realtime.request(...args).finally(() => resolve(leave));
+        const request = async (...args) => {
+          const reply = await realtime.request(...args);
+          if (reply.isRegistered) resolve(leave);
+          return reply;
+        };
+        const post = (...args) =>
+          createApi(link)
+            .post(...args)
+            .then(() => resolve(leave));
         const stop = channel.register({
           token: 'token',
-          api: createApi(link),
+          api: { post },
           realtime: { ...realtime, request }
         });
         realtime.connect();

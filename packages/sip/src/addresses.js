@@ -1,7 +1,6 @@
-import { numberFault, stripNumber } from '@jarang/shared/numbers.js';
+import { describeCallerId } from '@jarang/shared/callers.js';
 import { URI } from 'sip.js/lib/grammar/uri.js';
 
-const ANONYMOUS = /^(anonymous|unknown|unavailable|restricted|private)$/i;
 const CONTROLS = /\p{Cc}+/gu;
 
 /** URI escapes the `#` of service codes by itself. */
@@ -42,15 +41,7 @@ export const readAddress = header => {
   };
 };
 
-export const describeAddress = header => {
-  const known = text => (ANONYMOUS.test(text) ? '' : text);
-  const { name, user } = readAddress(header);
-  const number = stripNumber(user);
-  const remoteNumber = numberFault(number) ? known(user) : number;
-  // U+FFFD stands for the bytes of a name that was not sent as UTF-8.
-  const isName = name !== remoteNumber && !name.includes('\ufffd');
-  return { remoteNumber, remoteName: (isName && known(name)) || null };
-};
+export const describeAddress = header => describeCallerId(readAddress(header));
 
 /** Who the PBX says the other party is, unless that party withholds it. */
 export const assertedParty = message => {

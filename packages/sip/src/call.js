@@ -1,6 +1,7 @@
 import { SessionState } from 'sip.js/lib/api/session-state.js';
 import { SignalingState } from 'sip.js/lib/core/session/session.js';
 
+import { createSound } from './callAudio.js';
 import { createDtmf } from './dtmf.js';
 import { reasonForStatus, wasAnsweredElsewhere } from './endReasons.js';
 import { createHolding } from './holding.js';
@@ -9,7 +10,6 @@ import { followParty } from './party.js';
 import { createQualityMeter } from './quality.js';
 import { createRecovery } from './recovery.js';
 import { createReinvite } from './reinvite.js';
-import { createSound } from './sound.js';
 import { refer } from './transfer.js';
 
 const leave = async (session, direction) => {

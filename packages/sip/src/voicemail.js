@@ -7,7 +7,7 @@ import { readAddress } from './addresses.js';
 const EVENT = 'message-summary';
 
 /** Reads an RFC 3842 body, or gives null for any other. */
-export const readSummary = (body, extension) => {
+const readSummary = (body, extension) => {
   const field = name =>
     new RegExp(`^${name}[ \\t]*:(.*)`, 'im').exec(body)?.[1].trim();
   const waiting = field('Messages-Waiting');

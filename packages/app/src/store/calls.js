@@ -42,6 +42,7 @@ export const createCalls = ({
   newId,
   onEnded,
   onFailure,
+  onNoMicrophone,
   onTransferFailure
 }) =>
   createStore(
@@ -64,7 +65,7 @@ export const createCalls = ({
 
       const placeCall = async text => {
         const number = checkedNumber(text);
-        if (!(await hasMicrophone())) return null;
+        if (!(await hasMicrophone())) return onNoMicrophone();
         const routed = routeNumber(number, getDialPlan());
         if (routed !== number) dialledAs.set(routed, number);
         return engine.call(routed);

@@ -13,6 +13,12 @@ import {
 import { isWipeUnfinished, wipe } from '../services/wipe';
 import { openSession } from '../session';
 
+const FIRST_RUN_KEY = 'firstRun';
+
+// An id alone would let any server that repeats it open sealed data.
+const isSameUser = (one, other) =>
+  one.id === other.id && one.serverUrl === other.serverUrl;
+
 const isRevoked = error => error.code === 'device_revoked';
 
 /** An account's life on this device: signed in, sealed, wiped. */
@@ -23,7 +29,12 @@ export const wireAccountLife = runtime => {
 
   let isLeaving = false;
 
-  const enter = (account, isFirstRun = false) => {
+  access.subscribe(
+    state => state.isFirstRun,
+    isFirstRun => isFirstRun || storage.remove(FIRST_RUN_KEY)
+  );
+
+  const enter = (account, isFirstRun) => {
     const session = openSession(runtime, account, onShutOut);
     access.setState({ phase: 'signedIn', session, sealed: null, isFirstRun });
   };
@@ -79,18 +90,20 @@ export const wireAccountLife = runtime => {
     });
     if (!login) return signIn(form, { replaceSealed: true });
 
-    if (sealed && sealed.id !== login.account.id) {
+    if (sealed && !isSameUser(sealed, login.account)) {
       logOut(adapters, login.account, login.secrets.token).catch(() => {});
       throw new Refusal('other_account');
     }
+    if (!sealed) await storage.set(FIRST_RUN_KEY, true);
     await saveLogin({ secrets, storage }, login);
     await lock.getState().admit();
     enter(login.account, !sealed);
   };
 
   const resume = async () => {
-    const [account, wasWiping] = await Promise.all([
+    const [account, isFirstRun, wasWiping] = await Promise.all([
       savedAccount(storage),
+      storage.get(FIRST_RUN_KEY),
       isWipeUnfinished(adapters),
       lock.getState().load()
     ]);
@@ -98,7 +111,7 @@ export const wireAccountLife = runtime => {
       wasWiping || lock.getState().failedPinCount >= WRONG_PINS_TO_WIPE;
     if (mustWipe) await wipeAccount();
     if (mustWipe || !account) return access.setState({ phase: 'signedOut' });
-    if (!account.sealedBy) return enter(account);
+    if (!account.sealedBy) return enter(account, Boolean(isFirstRun));
 
     access.setState({ phase: 'signedOut', sealed: account });
     logOut(adapters, account, secrets.get('token')).catch(

@@ -20,10 +20,14 @@ const wirePermission = (session, { access, adapters }) => {
   return alertPermission;
 };
 
-const wireMessageAlerts = (session, { i18n, lock, preferences }, show) => {
+const wireMessageAlerts = (
+  session,
+  { adapters, i18n, lock, preferences },
+  show
+) => {
   const newestByThread = new Map();
   const describe = ({ threadId, senderId, recipientIds, body }) => ({
-    id: `thread-${threadId}`,
+    id: threadId,
     title:
       session.directory.getState().find(senderId)?.fullName ??
       i18n.t('common.product'),
@@ -46,6 +50,10 @@ const wireMessageAlerts = (session, { i18n, lock, preferences }, show) => {
 
   session.onClose(
     flush.cancel,
+    session.mailbox.subscribe(
+      state => state.viewedId,
+      threadId => threadId && adapters.alerts.dismiss(threadId)
+    ),
     session.onMessageArrived(message => {
       if (!preferences.getState().notifyMessages) return;
       newestByThread.set(message.threadId, message);

@@ -40,6 +40,8 @@ export const wireCalls = (session, runtime) => {
     getDialPlan: () => session.account.getState().dialPlan,
     onEnded,
     onFailure: showFailure,
+    // The tabs carry the banner that says why, and leads to the settings.
+    onNoMicrophone: () => destination.getState().open('Tabs'),
     onTransferFailure: ({ code }) => {
       if (code === 'local') return;
       show('calls.transfer.failed', { reason: i18n.t(reasonKeys(code)) });

@@ -1,6 +1,7 @@
 import { wireAlerts } from './alerts';
 import { wireCalls } from './calls';
 import { wireContacts } from './contacts';
+import { wireCutOffCalls } from './cutOffCalls';
 import { wireDiagnostics } from './diagnostics';
 import { wireDirectory } from './directory';
 import { wireDoNotDisturb } from './doNotDisturb';
@@ -21,6 +22,7 @@ export const FEATURES = [
   wireDirectory,
   wireContacts,
   wireCalls,
+  wireCutOffCalls,
   wireRecordings,
   wireMessages,
   wirePresence,

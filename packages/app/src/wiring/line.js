@@ -23,14 +23,22 @@ export const wireLine = (session, { adapters }) => {
     if (!session.isOpen()) return;
     if (!sip) {
       retryTimer = setTimeout(register, KEYCHAIN_RETRY_MS);
-    } else if (!sip.secret || !sip.username) {
+      return;
+    }
+    await session.untilCallsEnd();
+    if (session.isOpen()) adopt(sip);
+  };
+
+  const adopt = sip => {
+    const { displayName, deviceId } = account.getState();
+    if (!sip.secret || !sip.username) {
+      // The extension that we had may be someone else's now.
+      if (registeredWith) callEngine.unregister();
+      registeredWith = null;
       showStatus({ state: 'failed', reason: 'no_secret' });
     } else if (!isEqual(sip, registeredWith)) {
       registeredWith = sip;
-      await session.untilCallsEnd();
-      const { displayName, deviceId } = account.getState();
-      if (session.isOpen())
-        callEngine.register({ ...sip, displayName, deviceId });
+      callEngine.register({ ...sip, displayName, deviceId });
     }
   };
 

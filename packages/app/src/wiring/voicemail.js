@@ -6,6 +6,10 @@ export const wireVoicemail = (session, { adapters }) => {
     session.account.getState().dialPlan.voicemailNumber ?? mailbox;
 
   session.onClose(
+    session.account.subscribe(
+      account => account.extension,
+      () => voicemail.setState(voicemail.getInitialState())
+    ),
     adapters.callEngine.on('voicemail', ({ isWaiting, newCount, mailbox }) =>
       voicemail.setState({
         isOffered: true,

@@ -8,8 +8,8 @@ import {
 } from '@jarang/shared/messages.js';
 import { and, eq, sql } from 'drizzle-orm';
 
-import { listRoutes } from './lists.js';
 import { announceChanges, moveAllToInbox, moveCopy } from './marks.js';
+import { listRoutes } from './ownedRows.js';
 import { notFound } from './refusals.js';
 import { categories, mailboxes } from './tables.js';
 

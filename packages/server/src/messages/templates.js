@@ -4,7 +4,7 @@ import {
   templateSchema
 } from '@jarang/shared/messages.js';
 
-import { listRoutes } from './lists.js';
+import { listRoutes } from './ownedRows.js';
 import { templates } from './tables.js';
 
 const { id, title, body, updatedAt } = templates;

@@ -1,3 +1,4 @@
+import { describeCallerId } from '@jarang/shared/callers.js';
 import { contactNameOf } from '@jarang/shared/push.js';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
@@ -12,12 +13,27 @@ const callsOf = user =>
 export const savePushToken = (db, user, pushToken) =>
   db.update(devices).set({ pushToken }).where(devicesOf(user));
 
-export const waitingCalls = (db, user) =>
-  db
-    .select()
-    .from(pushedCalls)
-    .where(callsOf(user))
-    .orderBy(pushedCalls.startedAt);
+/** Makes the query for a device's push token and the calls that wait for it. */
+export const preparePushState = db => {
+  const user = {
+    id: sql.placeholder('id'),
+    deviceId: sql.placeholder('deviceId')
+  };
+  const query = db
+    .select({ pushToken: devices.pushToken, call: pushedCalls })
+    .from(devices)
+    .leftJoin(pushedCalls, callsOf(user))
+    .where(devicesOf(user))
+    .orderBy(pushedCalls.startedAt)
+    .prepare('push_state');
+  return async values => {
+    const rows = await query.execute(values);
+    return {
+      isRegistered: Boolean(rows[0]?.pushToken),
+      calls: rows.map(row => row.call).filter(Boolean)
+    };
+  };
+};
 
 export const forgetCall = (db, user, id) =>
   db.delete(pushedCalls).where(and(callsOf(user), eq(pushedCalls.id, id)));
@@ -42,8 +58,7 @@ export const keepCall = async (db, report) => {
       ...device,
       callId: report.callId,
       state: report.event,
-      remoteNumber: report.from,
-      remoteName: report.fromName || null
+      ...describeCallerId({ user: report.from, name: report.fromName ?? '' })
     }));
   if (rows.length === 0) return [];
   return db

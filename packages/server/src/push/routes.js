@@ -9,7 +9,7 @@ import {
   forgetCall,
   keepCall,
   savePushToken,
-  waitingCalls
+  preparePushState
 } from './queries.js';
 import { requireToken } from '../auth/requireToken.js';
 import { validate } from '../http/validate.js';
@@ -49,12 +49,14 @@ const requireGateway = secret => {
 
 export const pushRoutes = services => {
   const { config, db, io } = services;
+  const pushStateOf = preparePushState(db);
   const routes = Router();
 
   io.on('connection', socket => {
     answerEvent(services, socket, PUSH_EVENTS.listen, async (_, user) => {
       socket.join(deviceRoom(user.id, user.deviceId));
-      return { calls: (await waitingCalls(db, user)).map(describeCall) };
+      const { isRegistered, calls } = await pushStateOf(user);
+      return { isRegistered, calls: calls.map(describeCall) };
     });
     answerEvent(services, socket, PUSH_EVENTS.settle, async (input, user) => {
       await forgetCall(db, user, validate(settledSchema, input).id);

@@ -7,7 +7,7 @@ import { describeFailure, MAX_REQUEST_BYTES } from '../http/errors.js';
 export const userRoom = userId => `user:${userId}`;
 
 /** Socket.IO middleware: sets `socket.data.user`, or refuses the connection. */
-export const requireSocketToken =
+const requireSocketToken =
   ({ db, logger }) =>
   async (socket, next) => {
     try {
