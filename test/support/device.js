@@ -56,7 +56,12 @@ export const everythingStored = page =>
     }
     const files = await navigator.storage.getDirectory();
     for await (const name of files.keys()) found[`file ${name}`] = name;
-    for (const name of await caches.keys()) found[`cache ${name}`] = name;
+    for (const name of await caches.keys()) {
+      for (const { url } of await (await caches.open(name)).keys()) {
+        // The build's own files are the page and those with an extension.
+        if (!/(\/|\.\w+)$/.test(url)) found[`cache ${url}`] = url;
+      }
+    }
     if (document.cookie) found.cookie = document.cookie;
     return found;
   });
