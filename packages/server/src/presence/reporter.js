@@ -25,10 +25,14 @@ export const createReporter = (services, board) => {
   peers.on('presence changes', (entries, from) => board.update(from, entries));
   peers.on('presence of all', (entries, from) => board.replace(from, entries));
   peers.on('gone', (_, from) => board.replace(from, []));
-  peers.on('missed', () => peers.tell('presence wanted'));
-  peers.on('presence wanted', () =>
-    peers.tell('presence of all', board.entriesOf(THIS_PROCESS))
-  );
+  const tellOfAll = () =>
+    peers.tell('presence of all', board.entriesOf(THIS_PROCESS));
+  peers.on('presence wanted', tellOfAll);
+  peers.on('missed', () => {
+    peers.tell('presence wanted');
+    // One of the lost notes may have been the same request.
+    tellOfAll();
+  });
   services.onClose(() => {
     isClosed = true;
   });
