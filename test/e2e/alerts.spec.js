@@ -32,7 +32,7 @@ test('acceptance 5: an unanswered call is missed in History, and a notification 
     { title: 'Missed call', body: 'Dilnoza Karimova', silent: false }
   ]);
   await tapLastAlert(page);
-  await expect(historyRows(page)).toHaveAccessibleName(/Incoming, Missed/);
+  await expect(historyRows(page)).toHaveAccessibleName(/Missed.*, Incoming/);
 });
 
 test('message alerts open their thread, spare the open one, obey their switch and hide text behind a PIN', async ({

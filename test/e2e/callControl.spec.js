@@ -50,14 +50,14 @@ test('acceptance 4: a call is held, resumed and listed as answered', async ({
 
   await button(page, 'Minimise').click();
   await openTab(page, 'History');
-  await button(page, 'Return to call, Dilnoza Karimova').click();
+  await button(page, /^Return to call, Dilnoza Karimova/).click();
   await button(page, 'Resume').click();
   await expect(status(page, 'Active')).toBeVisible();
   await expectToHear(callee, aziz.hertz);
 
   await button(page, 'End').click();
   await expect(historyRows(page)).toHaveAccessibleName(
-    /Outgoing, Answered, \d\d:\d\d, 0:(?!00)/
+    /Answered, \d\d:\d\d, 0:(?!00).*, Outgoing/
   );
 });
 
@@ -81,7 +81,7 @@ test('acceptance 7: a blind transfer rings the colleague and ends our call, also
   await button(third, 'Accept').click();
   await expect(alert(page, 'The call was transferred')).toBeVisible();
   await openTab(page, 'History');
-  await expect(historyRows(page)).toHaveAccessibleName(/Incoming, Answered/);
+  await expect(historyRows(page)).toHaveAccessibleName(/Answered.*, Incoming/);
   await expectToHear(third, dilnoza.hertz);
 });
 

@@ -66,8 +66,10 @@ test('a long History scrolls on, and keeps its place under another screen', asyn
   await expect(async () => {
     await page.mouse.wheel(0, 600);
     await expect(oldCall).toBeAttached({ timeout: 50 });
+    // While the list catches up, the row's view may go to another call.
+    await oldCall.scrollIntoViewIfNeeded({ timeout: 1000 });
+    await expect(oldCall).toBeInViewport({ timeout: 1000 });
   }).toPass({ intervals: [0] });
-  await oldCall.scrollIntoViewIfNeeded();
 
   await button(page, 'Settings').click();
   await button(page, 'Back').click();

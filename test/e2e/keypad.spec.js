@@ -19,7 +19,7 @@ test('keys suggest people by number and letters, without moving', async ({
   expect(await button(page, '5').boundingBox()).toEqual(keyAtRest);
 
   await field(page, 'Number').fill('93555');
-  await expect(button(page, 'Lola Umarova, +998935550011')).toBeVisible();
+  await expect(button(page, 'Lola Umarova, +998 93 555 00 11')).toBeVisible();
 
   await field(page, 'Number').fill('');
   for (const key of '7387') await button(page, key).click();

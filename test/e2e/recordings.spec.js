@@ -76,7 +76,7 @@ test('acceptance 8: a recording holds both voices, plays from its History row, a
   await expect(page.getByText('No recordings yet')).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Back').click();
-  await expect(historyRows(page)).toHaveAccessibleName(/Answered.*\d$/);
+  await expect(historyRows(page)).toHaveAccessibleName(/Answered.*Outgoing$/);
 });
 
 test('a page that dies in a call keeps what it had recorded', async ({

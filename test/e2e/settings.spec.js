@@ -54,7 +54,7 @@ test('Do not disturb turns a caller away, and logs the call with a silent alert'
   await dial(caller, aziz.extension);
   await expect(alert(caller, 'busy')).toBeVisible();
   await openTab(page, 'History');
-  await expect(historyRows(page)).toHaveAccessibleName(/Incoming, Missed/);
+  await expect(historyRows(page)).toHaveAccessibleName(/Missed.*, Incoming/);
   await expect
     .poll(alerts)
     .toMatchObject([{ title: 'Missed call', silent: true }]);
@@ -116,5 +116,5 @@ test('the Keypad shows waiting voicemail and calls the mailbox', async ({
   pbx.setVoicemail(aziz.extension, 2);
   await button(page, 'Voicemail, 2 new messages').click();
   await openTab(page, 'History');
-  await expect(historyRows(page)).toHaveAccessibleName(/\*97, Outgoing/);
+  await expect(historyRows(page)).toHaveAccessibleName(/\*97, .*, Outgoing/);
 });

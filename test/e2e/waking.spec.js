@@ -50,6 +50,6 @@ test('a phone that stays away finds the missed call later, once', async ({
   await page.reload();
   await openTab(page, 'History');
   await expect(historyRows(page)).toHaveAccessibleName(
-    /Dilnoza Karimova, Incoming, Missed/
+    /Dilnoza Karimova, Missed.*, Incoming/
   );
 });

@@ -73,7 +73,7 @@ test('a call wakes an app whose connection is half-open, and leaves one row', as
   deskPhone.hangUp();
   await openTab(page, 'History');
   await expect(historyRows(page)).toHaveAccessibleName(
-    /2100, Incoming, Answered/
+    /2100, Answered.*, Incoming/
   );
 });
 
@@ -93,7 +93,7 @@ test('an app that stays away finds the missed call later', async ({
   await expect(status(page, 'Registered')).toBeVisible();
   await openTab(page, 'History');
   await expect(historyRows(page)).toHaveAccessibleName(
-    /2100, Incoming, Missed/
+    /2100, Missed.*, Incoming/
   );
   await expect(button(page, 'Accept')).toBeHidden();
 });

@@ -34,7 +34,7 @@ test('the back button leaves the call screen, and a bar leads back', async () =>
   await act(() => listen.mock.lastCall[1]());
   expect(screen.queryByRole('button', { name: 'End' })).toBeNull();
 
-  await press('Return to call, Dilnoza Karimova');
+  await press(/^Return to call, Dilnoza Karimova/);
   await sees('Active');
 });
 
@@ -84,7 +84,7 @@ test('a locked phone holds a call, but asks for the PIN before anything more', a
   for (const control of ['Transfer', 'Keypad', 'Record']) {
     await press(control);
     await sees(/PIN$/);
-    await press('Return to call, Dilnoza Karimova');
+    await press(/^Return to call, Dilnoza Karimova/);
   }
   expect(session.recorder.getState().callIds).toEqual([]);
   await press('Hold');

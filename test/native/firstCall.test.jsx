@@ -25,7 +25,7 @@ test('a declined call is listed as cancelled', async () => {
 
   expect(
     await screen.findByRole('button', {
-      name: /Ольга Петрова, Incoming, Cancelled/
+      name: /Ольга Петрова, Cancelled.*, Incoming/
     })
   ).toBeOnTheScreen();
 });

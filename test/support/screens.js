@@ -41,9 +41,9 @@ export const connectCall = async (caller, callee, number) => {
   await expect(status(callee, 'Active')).toBeVisible();
 };
 
-/** Rows are named "Aziz Rahimov, Incoming, Missed, 14:05". */
+/** Rows are named "Aziz Rahimov, Missed, 14:05, Incoming". */
 export const historyRows = page =>
-  page.getByRole('button', { name: /, (Incoming|Outgoing), / });
+  page.getByRole('button', { name: /, (Incoming|Outgoing)\b/ });
 
 export const heading = (page, name) => page.getByRole('heading', { name });
 

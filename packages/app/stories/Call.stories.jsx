@@ -1,4 +1,4 @@
-import { scene } from './scenes';
+import { afterPressing, scene } from './scenes';
 import { Navigation } from '../src/Navigation';
 
 export default { title: 'Screens/Call', component: Navigation };
@@ -15,14 +15,6 @@ const inCall = next =>
 const onNetwork = fields =>
   inCall(({ exchange }) => exchange.changeCalls('2040', fields));
 
-const afterPressing = (key, story) => ({
-  ...story,
-  play: async ({ canvas, loaded, userEvent }) => {
-    const name = loaded.runtime.i18n.t(key);
-    await userEvent.click(await canvas.findByRole('button', { name }));
-  }
-});
-
 const record = ({ session, id }) => session.recorder.getState().start(id);
 
 export const Incoming = scene(({ phones }) => phones.dilnoza.call('2040'));
@@ -31,13 +23,14 @@ export const Ringing = scene(({ session }) =>
   session.calls.getState().dial('2045')
 );
 
-export const Active = inCall();
+export const Active = onNetwork({ answeredAt: Date.now() - 154_000 });
+export const LongName = onNetwork({ remoteNumber: '2118' });
 export const Muted = inCall(({ calls, id }) => calls.mute(id, true));
 export const Held = inCall(({ calls, id }) => calls.hold(id, true));
 export const HeldByThem = inCall(({ phones, id }) =>
   phones.dilnoza.hold(id, true)
 );
-export const Tones = afterPressing('common.tabs.Keypad', Active);
+export const Tones = afterPressing(Active, 'common.tabs.Keypad');
 export const Minimised = inCall(({ calls }) => calls.leaveScreen());
 
 export const Recording = inCall(record);
@@ -59,8 +52,8 @@ export const TwoCalls = inCall(({ calls, phones }) =>
   calls.answer(phones.olga.call('2040'))
 );
 
-export const TransferPicker = afterPressing('calls.transfer.title', Active);
-export const TransferOfTwo = afterPressing('calls.transfer.title', TwoCalls);
+export const TransferPicker = afterPressing(Active, 'calls.transfer.title');
+export const TransferOfTwo = afterPressing(TwoCalls, 'calls.transfer.title');
 export const Transferring = inCall(({ calls, id }) => {
   calls.transferTo(id, '2042');
 });

@@ -1,6 +1,7 @@
 import { afterPressing, onScreen, scene } from './scenes';
 import { Navigation } from '../src/Navigation';
 import { Column } from '../src/components/Panes';
+import { SessionContext } from '../src/context';
 import { AccountSection } from '../src/screens/settings/AccountSection';
 import { AppearanceSection } from '../src/screens/settings/AppearanceSection';
 
@@ -23,10 +24,12 @@ export const DoNotDisturbWithVoicemail = scene(({ runtime, session }) => {
 });
 
 const section = Section => ({
-  render: () => (
-    <Column>
-      <Section />
-    </Column>
+  render: (_, { loaded }) => (
+    <SessionContext value={loaded.session}>
+      <Column>
+        <Section />
+      </Column>
+    </SessionContext>
   )
 });
 

@@ -78,7 +78,7 @@ export const TitledPage = ({
   return (
     <Page style={narrow && styles.narrow}>
       <TitleHeader {...header}>{actions}</TitleHeader>
-      {children}
+      <View style={styles.content}>{children}</View>
     </Page>
   );
 };
@@ -90,6 +90,8 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     padding: space.near
   },
+  // Floating buttons measure from here, and so stay above the home bar.
+  content: { flex: 1 },
   narrow: { width: '100%', maxWidth: size.list, alignSelf: 'center' },
   balance: { flexGrow: 1, flexShrink: 100, flexBasis: size.touch },
   actions: { flexGrow: 1, flexBasis: size.touch, alignItems: 'flex-end' },

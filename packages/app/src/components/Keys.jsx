@@ -1,9 +1,10 @@
 import chunk from 'lodash/chunk';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Touchable } from './Controls';
+import { Ornament } from './Ornament';
 import { Body, Caption, Glyph } from './Typography';
-import { space, themedStyles, useTheme } from '../theme';
+import { BAR_TEXT_SCALE, space, themedStyles, useTheme } from '../theme';
 
 const DIAL_KEYS = [...'123456789*0#'];
 const LETTERS = {
@@ -18,32 +19,24 @@ const LETTERS = {
   0: '+'
 };
 
-export const DigitKey = ({
-  digit,
-  letters,
-  onPress,
-  onLongPress,
-  ...props
-}) => {
+export const DigitKey = ({ digit, letters, onPress, ...props }) => {
   const styles = useStyles();
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={digit}
       onPress={() => onPress?.(digit)}
-      onLongPress={onLongPress}
-      style={({ pressed }) => [styles.key, pressed && styles.keyPressed]}
+
+      style={styles.key}
+      pressedStyle={styles.keyPressed}
       {...props}
     >
-      <Body maxFontSizeMultiplier={1.3} style={styles.digit}>
+      <Body maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.digit}>
         {digit}
       </Body>
       {letters !== undefined && (
-        <Caption maxFontSizeMultiplier={1.3} style={styles.letters}>
-          {letters}
-        </Caption>
+        <Ornament text={letters} color="inkMuted" style={styles.letters} />
       )}
-    </Pressable>
+    </Touchable>
   );
 };
 
@@ -94,7 +87,11 @@ export const HandsetKey = ({
           style={ends && styles.hungUp}
         />
       </View>
-      {captioned && <Caption centered>{label}</Caption>}
+      {captioned && (
+        <Caption centered maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {label}
+        </Caption>
+      )}
     </Touchable>
   );
 };
@@ -128,7 +125,11 @@ export const ControlKey = ({
           <Glyph name={icon} size={24} color={isLit ? tone : 'ink'} />
         )}
       </View>
-      <Caption centered color={isLit ? tone : 'inkMuted'}>
+      <Caption
+        centered
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        color={isLit ? tone : 'inkMuted'}
+      >
         {label}
       </Caption>
     </Touchable>

@@ -5,8 +5,6 @@ import { Body, Caption } from './Typography';
 import { spokenName } from './spokenName';
 import { size, space, themedStyles, useHasLargeText } from '../theme';
 
-export { RowList } from './RowList';
-
 /**
  * `children` stand under the title. `trailing` is part of the row's button,
  * and `actions` are buttons of their own beside it.

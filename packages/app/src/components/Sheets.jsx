@@ -6,12 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Controls';
 import { TitleHeader } from './Headers';
+import { useIsConcealed } from './Panes';
+import { useHeldFocus, useReturnedFocus } from './focus';
 import { useBackKey } from './useBackKey';
-import { themedStyles } from '../theme';
+import { size, themedStyles } from '../theme';
 
 /**
- * A bottom sheet, shown while mounted. Lists inside it must be the library's
- * own, such as BottomSheetFlatList, and inputs must be SheetInput.
+ * A bottom sheet, shown while mounted. A RowList inside it needs `inSheet`, and
+ * inputs must be SheetInput.
  */
 export const Sheet = ({ title, height = '85%', onClose, children }) => {
   const { t } = useTranslation();
@@ -19,6 +21,9 @@ export const Sheet = ({ title, height = '85%', onClose, children }) => {
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
 
+  const holdFocus = useHeldFocus(!useIsConcealed());
+
+  useReturnedFocus();
   useBackKey(onClose);
   useEffect(() => {
     Keyboard.dismiss();
@@ -48,6 +53,7 @@ export const Sheet = ({ title, height = '85%', onClose, children }) => {
       onDismiss={onClose}
     >
       <View
+        ref={holdFocus}
         role="dialog"
         aria-modal
         aria-label={title}
@@ -67,7 +73,7 @@ const useStyles = themedStyles(colors => ({
   sheet: {
     flex: 1,
     width: '100%',
-    maxWidth: 560,
+    maxWidth: size.list,
     alignSelf: 'center',
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,

@@ -9,12 +9,12 @@ import { ActionButton } from '../components/Controls';
 import { ConfirmDialog } from '../components/Dialogs';
 import { EmptyState, FailedState, LoadingState } from '../components/Notices';
 import { SplitPanes } from '../components/Panes';
-import { RowList } from '../components/Rows';
+import { RowList } from '../components/RowList';
 import { FILTERS, listCalls } from '../rules/historyList';
 import { useHistory } from '../store/history';
-import { space, useIsWide } from '../theme';
+import { BAR_TEXT_SCALE, space, useIsWide } from '../theme';
 
-// FlashList lays out every item that it is given, so the list grows by pages.
+// Grouping every call by day would be slow, so the list grows by pages.
 const PAGE_ROWS = 200;
 
 const rowType = item => (item.day ? 'day' : 'call');
@@ -50,12 +50,14 @@ export const HistoryScreen = ({ navigation }) => {
           <ActionButton
             kind="plain"
             label={t('history.clear')}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             onPress={() => setClearing(true)}
           />
         )}
       </View>
       <RowList
         key={filter}
+        whole
         items={items}
         Row={HistoryRow}
         getItemType={rowType}

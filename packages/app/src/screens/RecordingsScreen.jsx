@@ -8,10 +8,10 @@ import {
 } from './recordings/RecordingPlayback';
 import { RecordingRow } from './recordings/RecordingRow';
 import { useFinishedRecordings } from './recordings/useFinishedRecordings';
-import { TitleHeader } from '../components/Headers';
+import { TitledPage } from '../components/Headers';
 import { EmptyState, FailedState, LoadingState } from '../components/Notices';
-import { Page, SplitPanes } from '../components/Panes';
-import { RowList } from '../components/Rows';
+import { SplitPanes } from '../components/Panes';
+import { RowList } from '../components/RowList';
 import { withDayHeadings } from '../rules/times';
 import { usePlayback } from '../store/playback';
 import { useRecordings } from '../store/recordings';
@@ -70,11 +70,10 @@ export const RecordingsScreen = ({ navigation, route }) => {
   const load = useRecordings(state => state.load);
   useStopOnLeaving();
   return (
-    <Page>
-      <TitleHeader title={t('recordings.title')} onBack={navigation.goBack} />
+    <TitledPage title={t('recordings.title')} onBack={navigation.goBack}>
       {status === 'loading' && <LoadingState />}
       {status === 'failed' && <FailedState onRetry={load} />}
       {status === 'ready' && <RecordingList firstId={route.params?.id} />}
-    </Page>
+    </TitledPage>
   );
 };

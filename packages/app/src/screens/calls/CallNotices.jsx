@@ -29,7 +29,12 @@ export const CallStatus = ({ call }) => {
       {fault && (
         <View style={styles.fault}>
           <Glyph name={FAULT_ICONS[fault]} size={16} color="caution" />
-          <Caption role="status" aria-live="polite" color="caution">
+          <Caption
+            role="status"
+            aria-live="polite"
+            color="caution"
+            style={styles.faultWords}
+          >
             {t(`calls.quality.${fault}`)}
           </Caption>
         </View>
@@ -49,5 +54,11 @@ export const RecordingBanner = ({ call }) => {
 };
 
 const styles = StyleSheet.create({
-  fault: { flexDirection: 'row', alignItems: 'center', gap: space.tight }
+  faultWords: { flexShrink: 1 },
+  fault: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.tight
+  }
 });

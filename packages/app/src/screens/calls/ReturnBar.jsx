@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ElapsedTime } from './CallTimer';
 import { useCaller } from './useCaller';
 import { Touchable } from '../../components/Controls';
 import { Body, Glyph } from '../../components/Typography';
+import { spokenName } from '../../components/spokenName';
 import { shownState } from '../../rules/callScreen';
 import { useIsRecording } from '../../store/recorder';
 import { size, space, themedStyles } from '../../theme';
@@ -16,32 +18,40 @@ export const ReturnBar = ({ call, onPress }) => {
   const { title } = useCaller(call);
   const isRecording = useIsRecording(call);
   const state = shownState(call);
+  const word = state !== 'active' && t(`calls.states.${state}`);
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.area}>
-      <Touchable
-        aria-label={`${t('calls.return')}, ${title}`}
-        onPress={onPress}
+      {/* The timer takes a tap too, but stays out of the button's name. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onPress()}
         style={styles.bar}
       >
-        <Glyph name="phone" size={18} color="onFill" />
-        <Body
-          numberOfLines={1}
-          weight="medium"
-          color="onFill"
-          style={styles.name}
+        <Touchable
+          aria-label={spokenName(t('calls.return'), title, word)}
+          onPress={onPress}
+          style={styles.button}
         >
-          {title}
-        </Body>
-        {call.muted && <Glyph name="mic-off" size={18} color="onFill" />}
-        {isRecording && <Glyph name="disc" size={18} color="onFill" />}
-        {state === 'active' ? (
-          <ElapsedTime since={call.answeredAt} />
-        ) : (
-          <Body numberOfLines={1} color="onFill" style={styles.state}>
-            {t(`calls.states.${state}`)}
+          <Glyph name="phone" size={18} color="onFill" />
+          <Body
+            numberOfLines={1}
+            weight="medium"
+            color="onFill"
+            style={styles.name}
+          >
+            {title}
           </Body>
-        )}
-      </Touchable>
+          {call.muted && <Glyph name="mic-off" size={18} color="onFill" />}
+          {isRecording && <Glyph name="disc" size={18} color="onFill" />}
+          {word && (
+            <Body numberOfLines={1} color="onFill" style={styles.state}>
+              {word}
+            </Body>
+          )}
+        </Touchable>
+        {!word && <ElapsedTime since={call.answeredAt} />}
+      </Pressable>
     </SafeAreaView>
   );
 };
@@ -49,12 +59,19 @@ export const ReturnBar = ({ call, onPress }) => {
 const useStyles = themedStyles(colors => ({
   area: { backgroundColor: colors.page },
   bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.gutter,
+    backgroundColor: colors.positive
+  },
+  button: {
+    flex: 1,
     minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.near,
-    paddingHorizontal: space.gutter,
-    backgroundColor: colors.positive
+    paddingLeft: space.gutter,
+    paddingRight: space.near
   },
   name: { flex: 1 },
   state: { maxWidth: '55%' }

@@ -1,32 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { OtherCall } from './OtherCall';
-import { ActionButton, IconButton } from '../../components/Controls';
+import { ActionButton, ButtonRow, IconButton } from '../../components/Controls';
 import { consultationOf, isSteady } from '../../rules/callScreen';
 import { useCalls } from '../../store/calls';
-import { space } from '../../theme';
 
 const ConsultationButtons = ({ caller, target, behindPin }) => {
   const { t } = useTranslation();
   const hangup = useCalls(state => state.hangup);
   const joinCalls = useCalls(state => state.joinCalls);
   return (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <ActionButton
         kind="outlined"
         label={t('common.cancel')}
         disabled={!isSteady(caller)}
         onPress={() => hangup(target.id)}
-        style={styles.button}
       />
       <ActionButton
         label={t('calls.transfer.complete')}
         busy={caller.state === 'transferring'}
         onPress={behindPin(() => joinCalls(caller.id, target.id))}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 };
 
@@ -52,8 +48,3 @@ export const SecondCall = ({ call, other, behindPin }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.near },
-  button: { flexGrow: 1, paddingHorizontal: space.near }
-});

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { identifyCaller } from '../../rules/callerName';
+import { formatNumber } from '../../rules/formatNumber';
 import { useAccount } from '../../store/account';
 import { useContacts } from '../../store/contacts';
 import { useDirectory } from '../../store/directory';
@@ -16,6 +17,7 @@ export const useCaller = call => {
     contacts: useContacts(state => state.contacts),
     dialPlan: useAccount(account => account.dialPlan)
   });
-  const title = caller.name || call.remoteNumber || t('calls.unknownCaller');
+  const title =
+    caller.name || formatNumber(call.remoteNumber) || t('calls.unknownCaller');
   return { ...caller, title };
 };

@@ -36,7 +36,7 @@ export const CallDetails = ({ id, onDeleted }) => {
   const dial = useCalls(state => state.dial);
   const remove = useHistory(state => state.remove);
   const record = useHistory(state => state.records.find(row => row.id === id));
-  if (!record) return <EmptyState icon="info" title={t('history.choose')} />;
+  if (!record) return <EmptyState icon="clock" title={t('history.choose')} />;
 
   const direction = t(`history.directions.${record.direction}`);
   return (

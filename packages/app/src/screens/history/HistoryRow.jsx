@@ -6,6 +6,7 @@ import { Portrait } from '../../components/Portraits';
 import { ListRow, SectionHeading } from '../../components/Rows';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { Glyph } from '../../components/Typography';
+import { spokenName } from '../../components/spokenName';
 import { formatDay } from '../../rules/times';
 import { useCalls } from '../../store/calls';
 import { useCaller } from '../calls/useCaller';
@@ -15,15 +16,19 @@ const CallRow = ({ record, selectedId, onOpen, onDelete }) => {
   const dial = useCalls(state => state.dial);
   const { name, title } = useCaller(record);
   const direction = t(`history.directions.${record.direction}`);
-  const facts = callFacts(record, t);
-  if (record.recordingId) facts.push(t('history.recorded'));
+  const recorded = record.recordingId && t('history.recorded');
   const open = () => onOpen(record.id);
   const redial = record.remoteNumber ? () => dial(record.remoteNumber) : open;
   return (
     <SwipeToDelete id={record.id} onDelete={() => onDelete(record.id)}>
       {unlessSwiped => (
         <ListRow
-          aria-label={[title, direction, ...facts].join(', ')}
+          aria-label={spokenName(
+            title,
+            ...callFacts(record, t),
+            direction,
+            recorded
+          )}
           leading={<Portrait name={name} />}
           title={title}
           selected={record.id === selectedId}
@@ -41,7 +46,7 @@ const CallRow = ({ record, selectedId, onOpen, onDelete }) => {
             <IconButton
               icon="info"
               color="accent"
-              label={t('history.details')}
+              label={t('common.details')}
               onPress={unlessSwiped(open)}
             />
           }

@@ -22,7 +22,7 @@ export const RecordingDetails = ({ recording }) => {
         </Caption>
       </CallParty>
       <RecordingPlayback recording={recording} />
-      <DeleteRecordingButton kind="outlined" recording={recording} />
+      <DeleteRecordingButton recording={recording} />
     </Column>
   );
 };

@@ -70,7 +70,13 @@ export const PlaybackPosition = ({ recording, style, children }) => {
 
 export const BlockedPlaybackNote = () => {
   const { t } = useTranslation();
-  return useIsInCall() && <Caption centered>{t('recordings.blocked')}</Caption>;
+  return (
+    useIsInCall() && (
+      <Caption centered style={{ padding: space.near }}>
+        {t('recordings.blocked')}
+      </Caption>
+    )
+  );
 };
 
 export const RecordingPlayback = ({ recording }) => (

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { DeleteRecordingButton } from './DeleteRecordingButton';
 import { PlaybackPosition, PlayButton } from './RecordingPlayback';
-import { IconButton } from '../../components/Controls';
 import { Portrait } from '../../components/Portraits';
 import { ListRow, SectionHeading } from '../../components/Rows';
+import { spokenName } from '../../components/spokenName';
 import { formatClock, formatDay, formatDuration } from '../../rules/times';
 import { space, themedStyles, useIsWide } from '../../theme';
 import { useCaller } from '../calls/useCaller';
@@ -24,7 +24,7 @@ const FoldingRow = ({ recording, selectedId, onSelect }) => {
   return (
     <>
       <ListRow
-        aria-label={[title, ...facts].join(', ')}
+        aria-label={spokenName(title, ...facts)}
         leading={<Portrait name={name} />}
         title={title}
         subtitle={facts.join(' · ')}
@@ -35,11 +35,7 @@ const FoldingRow = ({ recording, selectedId, onSelect }) => {
       {isSelected && !isWide && (
         <View style={styles.fold}>
           <PlaybackPosition recording={recording} style={styles.position} />
-          <DeleteRecordingButton
-            as={IconButton}
-            color="inkMuted"
-            recording={recording}
-          />
+          <DeleteRecordingButton iconOnly recording={recording} />
         </View>
       )}
     </>
