@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from '../support/fixtures.js';
+import { faultsOn } from '../support/inspection.js';
 
 const FOLDER = 'packages/app/storybook-static';
 const ORIGIN = 'http://127.0.0.1:6006';
@@ -14,22 +14,32 @@ const VARIANTS = [
   { width: 1280, language: 'en', theme: 'dark' }
 ];
 
-const LOCALE_KEY = /^[a-z]+(\.[a-zA-Z_]+)+$(?<!\.(uz|example|vcf))|{{/gm;
-
 const storyIds = () =>
   Object.keys(JSON.parse(readFileSync(`${FOLDER}/index.json`)).entries);
 
-const seriousFaults = async page => {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(
-      ({ id, nodes }) =>
-        `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '')}`
-    );
-};
+/** Switches as Storybook's own sidebar does, which spares loading the page. */
+const showStory = (page, storyId) =>
+  page.evaluate(
+    storyId =>
+      new Promise(resolve => {
+        const channel = window.__STORYBOOK_ADDONS_CHANNEL__;
+        channel.on(
+          'storyFinished',
+          story => story.storyId === storyId && resolve(story.status)
+        );
+        channel.emit('setCurrentStory', { storyId, viewMode: 'story' });
+      }),
+    storyId
+  );
+
+const expectDrawn = (page, id) =>
+  expect(
+    page
+      .locator('#storybook-root :is([role], [dir]), [role=dialog]')
+      .filter({ visible: true })
+      .first(),
+    id
+  ).toBeVisible();
 
 for (const { width, language, theme } of VARIANTS) {
   test(`every story is drawn, translated and accessible at ${width} wide, ${language}, ${theme}`, async ({
@@ -43,19 +53,24 @@ for (const { width, language, theme } of VARIANTS) {
       route.fulfill({ path: FOLDER + new URL(route.request().url()).pathname })
     );
 
+    // A crashed screen is drawn too, by the error boundary, which logs it.
+    const logged = [];
+    page.on(
+      'console',
+      line => line.type() === 'error' && logged.push(line.text())
+    );
+
+    const ids = storyIds();
+    await page.goto(
+      `${ORIGIN}/iframe.html?id=${ids.at(-1)}&globals=language:${language};theme:${theme}`
+    );
+    await expectDrawn(page);
+
     const faults = {};
-    for (const id of storyIds()) {
-      await page.goto(
-        `${ORIGIN}/iframe.html?id=${id}&globals=language:${language};theme:${theme}`
-      );
-      const drawn = page.locator(
-        '#storybook-root [role], #storybook-root [dir], [role=dialog]'
-      );
-      await expect(drawn.filter({ visible: true }).first(), id).toBeVisible();
-      const found = [
-        ...(await seriousFaults(page)),
-        ...((await page.locator('body').innerText()).match(LOCALE_KEY) ?? [])
-      ];
+    for (const id of ids) {
+      expect(await showStory(page, id), id).toBe('success');
+      await expectDrawn(page, id);
+      const found = [...(await faultsOn(page)), ...logged.splice(0)];
       if (found.length > 0) faults[id] = found;
     }
     expect(faults).toEqual({});
