@@ -64,3 +64,16 @@ test('a number from a link fills the Keypad and suggests a contact', async () =>
   await expectRow('Nodira, +998 90 000 00 73');
   expect(session.calls.getState().calls).toEqual([]);
 });
+
+test('a sheet closes when an alert opens another screen', async () => {
+  const { runtime } = await renderApp();
+  await press('Directory', 'tab');
+  await press('Department');
+  expect(await screen.findByText('All departments')).toBeOnTheScreen();
+  await act(() => runtime.destination.getState().openTab('History'));
+  await waitFor(() =>
+    expect(
+      screen.queryByText('All departments', { includeHiddenElements: true })
+    ).toBeNull()
+  );
+});

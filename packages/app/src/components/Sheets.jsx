@@ -21,7 +21,8 @@ export const Sheet = ({ title, height = '85%', onClose, children }) => {
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
 
-  const holdFocus = useHeldFocus(!useIsConcealed());
+  const isConcealed = useIsConcealed();
+  const holdFocus = useHeldFocus();
 
   useReturnedFocus();
   useBackKey(onClose);
@@ -29,6 +30,10 @@ export const Sheet = ({ title, height = '85%', onClose, children }) => {
     Keyboard.dismiss();
     sheet.current.present();
   }, []);
+  // It is drawn outside its screen, so it would stay over the next one.
+  useEffect(() => {
+    if (isConcealed) onClose();
+  }, [isConcealed, onClose]);
 
   return (
     <BottomSheetModal

@@ -6,11 +6,11 @@ const ARROW_STEPS = { ArrowDown: 1, ArrowUp: -1 };
 
 const refocus = element => element?.focus({ preventScroll: true });
 
-/** Gives the ref for a view that takes the focus and keeps it while `isActive`. */
-export const useHeldFocus = isActive => {
+/** Gives the ref for a view that takes the focus and keeps it. */
+export const useHeldFocus = () => {
   const [view, setView] = useState(null);
   useEffect(() => {
-    if (!view || !isActive) return;
+    if (!view) return;
     const trap = createFocusTrap(view, {
       fallbackFocus: view,
       preventScroll: true,
@@ -19,7 +19,7 @@ export const useHeldFocus = isActive => {
       returnFocusOnDeactivate: false
     }).activate();
     return () => trap.deactivate();
-  }, [view, isActive]);
+  }, [view]);
   return setView;
 };
 
