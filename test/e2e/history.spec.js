@@ -9,6 +9,7 @@ import {
 } from '../support/screens.js';
 
 const swipeLeft = async (page, row) => {
+  await expect(page.getByLabel('Delete').first()).toBeAttached();
   const { x, y, width, height } = await row.boundingBox();
   await page.mouse.move(x + width - 30, y + height / 2);
   await page.mouse.down();

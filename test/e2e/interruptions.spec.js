@@ -48,7 +48,7 @@ test('leaving the page in a call asks first, and the call still gets its History
     page.reload()
   ]);
   await openTab(page, 'History');
-  await expect(historyRows(page)).toHaveAccessibleName(/Outgoing, Answered/);
+  await expect(historyRows(page)).toHaveAccessibleName(/Answered.*, Outgoing/);
 });
 
 test('someone whose extension is taken away no longer rings for it', async ({

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -21,6 +21,10 @@ export const SwipeToDelete = ({ id, onDelete, children }) => {
   useEffect(() => {
     swipeable.current?.reset();
   }, [id]);
+
+  // A gesture costs more than its row, so a list is first drawn without them.
+  const isSettled = useDeferredValue(true, false);
+  if (!isSettled) return children(onPress => onPress);
 
   return (
     <Swipeable

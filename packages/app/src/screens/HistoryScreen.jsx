@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,6 +32,11 @@ export const HistoryScreen = ({ navigation }) => {
     [records, filter, count]
   );
 
+  const open = useCallback(
+    id => (isWide ? select(id) : navigation.navigate('CallDetails', { id })),
+    [isWide, navigation]
+  );
+
   if (status === 'loading') return <LoadingState />;
   if (status === 'failed') return <FailedState onRetry={load} />;
 
@@ -56,7 +61,7 @@ export const HistoryScreen = ({ navigation }) => {
         )}
       </View>
       <RowList
-        key={filter}
+        subject={filter}
         whole
         items={items}
         Row={HistoryRow}
@@ -66,9 +71,7 @@ export const HistoryScreen = ({ navigation }) => {
         rowProps={{
           selectedId: isWide ? selectedId : null,
           onDelete: remove,
-          onOpen: isWide
-            ? select
-            : id => navigation.navigate('CallDetails', { id })
+          onOpen: open
         }}
         empty={
           <EmptyState

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { SignInForm } from './signIn/SignInForm';
-import icon from '../../assets/icon.png';
+import icon from '../../assets/logo.png';
 import { ConfirmDialog } from '../components/Dialogs';
 import { Dropdown } from '../components/Fields';
 import { Column, Page } from '../components/Panes';

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CallFacts, callFacts } from './CallFacts';
@@ -58,8 +59,8 @@ const CallRow = ({ record, selectedId, onOpen, onDelete }) => {
   );
 };
 
-export const HistoryRow = ({ item, ...props }) => {
+export const HistoryRow = memo(({ item, ...props }) => {
   const { i18n } = useTranslation();
   if (!item.day) return <CallRow record={item} {...props} />;
   return <SectionHeading>{formatDay(item.day, i18n)}</SectionHeading>;
-};
+});
