@@ -23,7 +23,7 @@ export const Ringing = scene(({ session }) =>
   session.calls.getState().dial('2045')
 );
 
-export const Active = onNetwork({ answeredAt: Date.now() - 154_000 });
+export const Active = inCall();
 export const LongName = onNetwork({ remoteNumber: '2118' });
 export const Muted = inCall(({ calls, id }) => calls.mute(id, true));
 export const Held = inCall(({ calls, id }) => calls.hold(id, true));

@@ -4,12 +4,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActionButton } from './Controls';
+import { ActionButton, IconButton } from './Controls';
 import { DiscardGuard } from './DiscardGuard';
 import { TitledPage } from './Headers';
 import { Banner } from './Notices';
 import { Column } from './Panes';
-import { BAR_TEXT_SCALE, size, space } from '../theme';
+import { size, space, useHasLargeText } from '../theme';
 
 /**
  * The screen around a Formik `form`, which leaves once `isDone`. Save and the
@@ -20,6 +20,12 @@ export const EditorPage = ({ title, form, fault, isDone, children }) => {
   const navigation = useNavigation();
   const hasWrongFields = form.submitCount > 0 && !form.isValid;
   const warning = hasWrongFields ? t('common.checkFields') : fault;
+  const hasLargeText = useHasLargeText();
+  const save = {
+    label: t('common.save'),
+    disabled: form.isSubmitting || isDone,
+    onPress: form.submitForm
+  };
 
   // Leaves only once the guard has been drawn without changes to protect.
   useEffect(() => {
@@ -33,13 +39,11 @@ export const EditorPage = ({ title, form, fault, isDone, children }) => {
         title={title}
         onBack={navigation.goBack}
         actions={
-          <ActionButton
-            kind="plain"
-            label={t('common.save')}
-            disabled={form.isSubmitting || isDone}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-            onPress={form.submitForm}
-          />
+          hasLargeText ? (
+            <IconButton icon="check" color="accent" {...save} />
+          ) : (
+            <ActionButton kind="plain" {...save} />
+          )
         }
       >
         {warning && (

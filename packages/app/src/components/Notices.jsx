@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from './Controls';
 import { Ornament } from './Ornament';
 import { Body, Caption, Glyph } from './Typography';
-import { size, space, themedStyles, useTheme } from '../theme';
+import { BAR_TEXT_SCALE, size, space, themedStyles, useTheme } from '../theme';
 
 const MOST_COUNTED = 99;
 
@@ -61,7 +61,11 @@ export const Toast = ({ text }) => {
 
 export const StatusChip = ({ label, tone = 'inkMuted' }) => (
   <View style={[useStyles().status, useTint(tone)]}>
-    <Caption color={tone} numberOfLines={1}>
+    <Caption
+      color={tone}
+      numberOfLines={1}
+      maxFontSizeMultiplier={BAR_TEXT_SCALE}
+    >
       {label}
     </Caption>
   </View>

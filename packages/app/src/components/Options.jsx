@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     columnGap: space.gutter,
     paddingVertical: space.tight
   },
-  value: { flexShrink: 1 }
+  value: { flexShrink: 1, maxWidth: '100%' }
 });

@@ -7,7 +7,8 @@ import { size, space, themedStyles, useHasLargeText } from '../theme';
 
 /**
  * `children` stand under the title. `trailing` is part of the row's button,
- * and `actions` are buttons of their own beside it.
+ * and `actions` are buttons of their own beside it. Large text gets a second
+ * line, unless the row is `compact`.
  */
 export const ListRow = ({
   leading,
@@ -17,12 +18,13 @@ export const ListRow = ({
   trailing,
   actions,
   selected = false,
+  compact = false,
   style,
   children,
   ...props
 }) => {
   const styles = useStyles();
-  const lines = useHasLargeText() ? 2 : 1;
+  const lines = useHasLargeText() && !compact ? 2 : 1;
   return (
     <View style={[styles.row, selected && styles.selected, style]}>
       <Touchable

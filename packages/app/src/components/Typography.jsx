@@ -25,8 +25,15 @@ export const Caption = ({ style, ...props }) => (
   <Body color="inkMuted" style={[styles.caption, style]} {...props} />
 );
 
+/** Grows less than body text, as the systems' own titles do. */
 export const Title = ({ style, ...props }) => (
-  <Body role="heading" weight="bold" style={[styles.title, style]} {...props} />
+  <Body
+    role="heading"
+    maxFontSizeMultiplier={1.6}
+    weight="bold"
+    style={[styles.title, style]}
+    {...props}
+  />
 );
 
 /** A Feather icon. Screen readers skip it: its control carries the name. */

@@ -15,7 +15,7 @@ import { Column, Page } from '../components/Panes';
 import { useBackKey } from '../components/useBackKey';
 import { useCalls } from '../store/calls';
 import { useLock } from '../store/lock';
-import { size, space } from '../theme';
+import { BAR_TEXT_SCALE, size, space } from '../theme';
 
 /** The portrait gives way first, so that the controls stay in view. */
 const usePortraitSize = hasSecondCall => {
@@ -82,6 +82,7 @@ export const InCallScreen = ({ call, other }) => {
             <ActionButton
               kind="plain"
               label={t('common.hide')}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
               onPress={closePanel}
             />
           )}

@@ -16,7 +16,7 @@ import { Caption } from '../components/Typography';
 import { useAccount } from '../store/account';
 import { useCalls } from '../store/calls';
 import { useHistory } from '../store/history';
-import { size, space, themedStyles } from '../theme';
+import { BAR_TEXT_SCALE, size, space, themedStyles } from '../theme';
 
 const lastDialled = ({ records }) =>
   records.find(record => record.direction === 'out')?.remoteNumber ?? '';
@@ -75,6 +75,7 @@ export const KeypadScreen = ({ navigation, route }) => {
           aria-label={t('keypad.number')}
           placeholder={t('keypad.number')}
           inputMode="none"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           autoCorrect={false}
           value={number}
           onChangeText={replace}

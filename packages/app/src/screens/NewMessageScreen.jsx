@@ -12,7 +12,7 @@ import { TitledPage } from '../components/Headers';
 import { Caption } from '../components/Typography';
 import { useNotices } from '../store/notices';
 import { useOutbox } from '../store/outbox';
-import { space, themedStyles, useIsWide } from '../theme';
+import { BAR_TEXT_SCALE, space, themedStyles, useIsWide } from '../theme';
 
 const MOST_RECIPIENTS = MAX_PARTICIPANTS - 1;
 
@@ -22,7 +22,11 @@ const PickedPeople = ({ ids, onRemove }) => {
   const nameOf = useNameOf();
   const strip = useRef(null);
   if (ids.length === 0) {
-    return <Caption style={styles.hint}>{t('messages.pickHint')}</Caption>;
+    return (
+      <Caption style={styles.hint} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        {t('messages.pickHint')}
+      </Caption>
+    );
   }
   return (
     <ScrollView
@@ -101,6 +105,7 @@ export const NewMessageScreen = ({ navigation, route }) => {
           label={t(forwarded ? 'messages.forward' : 'messages.write')}
           disabled={recipientIds.length === 0}
           busy={isBusy}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           onPress={forwarded ? sendCopies : write}
         />
       </View>

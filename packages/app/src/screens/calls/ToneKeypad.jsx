@@ -5,7 +5,7 @@ import { PhoneKeys } from '../../components/Keys';
 import { useIsConcealed } from '../../components/Panes';
 import { Body } from '../../components/Typography';
 import { useCalls } from '../../store/calls';
-import { space, themedStyles } from '../../theme';
+import { BAR_TEXT_SCALE, space, themedStyles } from '../../theme';
 import { onLooseKeys } from '../keypad/looseKeys';
 
 const SHOWN_TONES = 16;
@@ -31,7 +31,12 @@ export const ToneKeypad = ({ call }) => {
   return (
     <View style={styles.keypad}>
       <View style={styles.line}>
-        <Body centered numberOfLines={1} style={styles.sent}>
+        <Body
+          centered
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          numberOfLines={1}
+          style={styles.sent}
+        >
           {sent}
         </Body>
       </View>

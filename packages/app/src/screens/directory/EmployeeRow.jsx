@@ -2,6 +2,7 @@ import { PresencePortrait, usePresenceWord } from './PresencePortrait';
 import { ListRow } from '../../components/Rows';
 import { Caption } from '../../components/Typography';
 import { spokenName } from '../../components/spokenName';
+import { BAR_TEXT_SCALE } from '../../theme';
 
 /** `verb` starts the row's spoken name, and `mark` follows the extension. */
 export const EmployeeRow = ({ employee, verb, mark, ...props }) => {
@@ -22,7 +23,7 @@ export const EmployeeRow = ({ employee, verb, mark, ...props }) => {
       subtitle={[position, department].filter(Boolean).join(' · ')}
       trailing={
         <>
-          <Caption>{extension}</Caption>
+          <Caption maxFontSizeMultiplier={BAR_TEXT_SCALE}>{extension}</Caption>
           {mark}
         </>
       }

@@ -14,6 +14,7 @@ import { useContactSearch } from '../directory/useContactSearch';
 
 const Suggestion = ({ id, name, number, onPick }) => (
   <ListRow
+    compact
     aria-label={spokenName(name, formatNumber(number), usePresenceWord(id))}
     leading={<PresencePortrait employeeId={id} name={name} />}
     title={name}

@@ -11,7 +11,7 @@ import { Caption } from '../../components/Typography';
 import { spokenName } from '../../components/spokenName';
 import { formatListTime, markOf } from '../../rules/messageRows';
 import { useDrafts } from '../../store/drafts';
-import { space } from '../../theme';
+import { BAR_TEXT_SCALE, space } from '../../theme';
 
 /** The row's second line, as `{ lead, text }`: a draft comes before a message. */
 const usePreview = ({ id, recipientIds, message }) => {
@@ -54,7 +54,12 @@ export const ThreadRow = memo(({ item, selectedId, onOpen }) => {
       onPress={() => onOpen(recipientIds)}
       trailing={
         <View style={styles.side}>
-          <Caption color={isUnread ? 'accent' : 'inkMuted'}>{time}</Caption>
+          <Caption
+            color={isUnread ? 'accent' : 'inkMuted'}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
+            {time}
+          </Caption>
           <View style={styles.marks}>
             {mark && <DeliveryMark mark={mark} />}
             {isUnread && <CountBadge count={unreadCount} />}

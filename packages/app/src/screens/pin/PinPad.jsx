@@ -9,7 +9,7 @@ import { Column } from '../../components/Panes';
 import { Body, Glyph, Title } from '../../components/Typography';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../rules/pinPolicy';
 import { useNotices } from '../../store/notices';
-import { space, themedStyles } from '../../theme';
+import { BAR_TEXT_SCALE, space, themedStyles } from '../../theme';
 
 /** With `length` it submits at the last digit, and without it on Continue. */
 export const PinPad = ({
@@ -75,6 +75,7 @@ export const PinPad = ({
           autoComplete="off"
           placeholder={'–'.repeat(length ?? MIN_PIN_LENGTH)}
           inputMode="none"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           value={pin}
           onChangeText={change}
           onSubmitEditing={() => canContinue && submit(pin)}
