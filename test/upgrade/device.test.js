@@ -73,9 +73,11 @@ describe('with no server to fetch anything from again, the phone opens', () => {
   });
 
   test('History, and the recording with its file', async () => {
-    const { records } = await loaded('history');
+    const { records } = await until(session.history, it => it.records[3]);
     const [recording] = (await loaded('recordings')).recordings;
     expect(records).toMatchObject([
+      // It was in progress when the app stopped.
+      { remoteNumber: '2045', status: 'answered', recordingId: null },
       { remoteNumber: '2045', status: 'answered', recordingId: recording.id },
       { direction: 'out', status: 'cancelled' },
       { direction: 'in', status: 'missed', remoteName: 'Ольга Петрова' }
@@ -83,7 +85,7 @@ describe('with no server to fetch anything from again, the phone opens', () => {
 
     const { callId, durationSec, filePath } = recording;
     const { open, sampleCount } = runtime.adapters.recordingFiles;
-    expect([callId, durationSec]).toEqual([records[0].id, 2]);
+    expect([callId, durationSec]).toEqual([records[1].id, 2]);
     expect((await sampleCount(filePath)) / RECORDING_RATE).toBeCloseTo(2, 0);
     const kept = readFileSync(keptPath(`documents/${filePath}`));
     expect(kept.equals(readFileSync((await open(filePath)).uri))).toBe(true);
