@@ -106,7 +106,8 @@ test("the app contacts no host but the organisation's", async ({
 }) => {
   const page = await newDevice();
   const contacted = new Set();
-  const note = url => contacted.add(new URL(url).host);
+  // A blob: address names its host only through its origin.
+  const note = url => contacted.add(new URL(new URL(url).origin).host);
   page.on('request', request => note(request.url()));
   page.on('websocket', socket => note(socket.url()));
   await page.exposeFunction('noteAttempt', url => contacted.add(url));
