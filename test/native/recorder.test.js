@@ -6,7 +6,7 @@ import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { recordingFiles } from '@jarang/app/src/services/recordingFiles';
 import { WAV_HEADER_BYTES } from '@jarang/shared/wav.js';
 import { tap } from '@jarang/sip/src/audioTap.js';
-import { createSound } from '@jarang/sip/src/sound.js';
+import { createSound } from '@jarang/sip/src/callAudio.js';
 
 import { createScriptedWorld } from '../../dev/scripted/world.js';
 import { scratchFolder, secondsOfTone } from '../support/tones.js';

@@ -1,7 +1,7 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
 
-const PAUSE_MS = 80;
+const PAUSE_MS = 40;
 
 /** A search box's `text`, and the `query` that follows it after a pause. */
 export const useSearchText = () => {
