@@ -11,7 +11,7 @@ const zones = [
   { target: SCREENS, from: [...app('services'), ...WIRING] },
   {
     target: app('components'),
-    from: [...app('store', 'services', 'context.js'), ...SCREENS, ...WIRING]
+    from: [...app('store', 'services', 'storeHooks.js'), ...SCREENS, ...WIRING]
   },
   {
     target: app('store'),

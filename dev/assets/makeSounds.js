@@ -1,6 +1,7 @@
 // Writes the app's ringtone and call tones: node dev/assets/makeSounds.js
-import { synthesizeWav } from '@jarang/shared/wav.js';
 import { writeFileSync } from 'node:fs';
+
+import { synthesizeWav } from './synthesizeWav.js';
 
 const sine = (hertz, time) => Math.sin(2 * Math.PI * hertz * time);
 const sum = values => values.reduce((total, value) => total + value, 0);

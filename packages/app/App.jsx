@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Appearance } from './src/Appearance';
 import { Navigation } from './src/Navigation';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
-import { RuntimeContext } from './src/context';
+import { RuntimeContext } from './src/storeHooks';
 
 export const AppProviders = ({ runtime, children }) => (
   <RuntimeContext value={runtime}>

@@ -13,9 +13,7 @@ const androidPermissions = names =>
   names.map(name => `android.permission.${name}`);
 
 const permissionTexts = language => {
-  const { permissions } = require(
-    `./src/locales/${language}/telephony.json`
-  ).telephony;
+  const { permissions } = require(`./src/locales/${language}.json`).telephony;
   return {
     NSLocalNetworkUsageDescription: permissions.localNetwork,
     NSMicrophoneUsageDescription: permissions.microphone

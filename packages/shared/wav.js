@@ -27,18 +27,6 @@ export const wavHeader = (sampleRate, sampleCount) => {
   return bytes;
 };
 
-/** A whole file of `levelAt(second)`, which gives -1 to 1. */
-export const synthesizeWav = (sampleRate, seconds, levelAt) => {
-  const samples = Int16Array.from(
-    { length: Math.round(sampleRate * seconds) },
-    (_, index) => levelAt(index / sampleRate) * 32767
-  );
-  const file = new Uint8Array(WAV_HEADER_BYTES + samples.byteLength);
-  file.set(wavHeader(sampleRate, samples.length));
-  file.set(new Uint8Array(samples.buffer), WAV_HEADER_BYTES);
-  return file;
-};
-
 /** How many samples a header of `wavHeader` declares. */
 export const wavSampleCount = header =>
   new DataView(header.buffer, header.byteOffset).getUint32(40, true) / 2;

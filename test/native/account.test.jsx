@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { press, renderApp, type } from './phone';
+import { press, renderApp, type } from './renderApp';
 import { LOGIN } from '../../dev/scripted/account.js';
 import { createScriptedWorld } from '../../dev/scripted/world.js';
 

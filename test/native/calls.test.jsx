@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { press, renderApp } from './phone';
+import { press, renderApp } from './renderApp';
 
 const sees = async text =>
   expect(await screen.findByText(text)).toBeOnTheScreen();

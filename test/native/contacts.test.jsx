@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp, type } from './phone';
+import { press, renderApp, type } from './renderApp';
 
 const startContact = async () => {
   const app = await renderApp();

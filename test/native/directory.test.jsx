@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { press, renderApp, type } from './phone';
+import { press, renderApp, type } from './renderApp';
 import { people } from '../../dev/scripted/people.js';
 
 const row = name => screen.queryByRole('button', { name });

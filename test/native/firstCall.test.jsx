@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { press, renderApp, type } from './phone';
+import { press, renderApp, type } from './renderApp';
 
 test('a dialled call is answered, ended and listed in History', async () => {
   const { phones } = await renderApp();

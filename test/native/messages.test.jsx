@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { press, renderApp, type } from './phone';
+import { press, renderApp, type } from './renderApp';
 import { people } from '../../dev/scripted/people.js';
 
 const findButton = name => screen.findByRole('button', { name });

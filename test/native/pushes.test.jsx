@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { press, renderApp } from './phone';
+import { press, renderApp } from './renderApp';
 
 const statuses = session =>
   session.history.getState().records.map(record => record.status);

@@ -6,7 +6,7 @@ import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { recordingFiles } from '@jarang/app/src/services/recordingFiles';
 import { WAV_HEADER_BYTES } from '@jarang/shared/wav.js';
 import { tap } from '@jarang/sip/src/audioTap.js';
-import { createSound } from '@jarang/sip/src/callAudio.js';
+import { createCallAudio } from '@jarang/sip/src/callAudio.js';
 
 import { createScriptedWorld } from '../../dev/scripted/world.js';
 import { scratchFolder, secondsOfTone } from '../support/tones.js';
@@ -48,7 +48,7 @@ const speak = async (seconds, voices = VOICES) => {
 const openNativeSound = async () => {
   const microphone = { getAudioTracks: () => [{ id: 'microphone' }] };
   const platform = { tap, openMicrophone: async () => microphone, play() {} };
-  const sound = createSound({ platform });
+  const sound = createCallAudio({ platform });
   await sound.microphone();
   sound.play({ id: 'far', remote: true, _peerConnectionId: 7 });
   return sound;

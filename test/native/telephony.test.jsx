@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { press, renderApp } from './phone';
+import { press, renderApp } from './renderApp';
 import { createScriptedWorld } from '../../dev/scripted/world.js';
 
 test('Speaker toggles, and offers the routes once a headset connects', async () => {

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-import { synthesizeWav } from '@jarang/shared/wav.js';
+import { synthesizeWav } from '../../dev/assets/synthesizeWav.js';
 
 const WINDOW_S = 0.05;
 

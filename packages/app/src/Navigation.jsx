@@ -1,8 +1,8 @@
-import { SessionContext } from './context';
 import { NoticeHost } from './navigation/NoticeHost';
 import { SignedIn } from './navigation/SignedIn';
 import { SignInScreen, StartScreen } from './screens';
 import { useAccess } from './store/access';
+import { SessionContext } from './storeHooks';
 
 const PhaseScreen = () => {
   const phase = useAccess(state => state.phase);

@@ -1,9 +1,9 @@
 import { afterPressing, onScreen, scene } from './scenes';
 import { Navigation } from '../src/Navigation';
 import { Column } from '../src/components/Panes';
-import { SessionContext } from '../src/context';
 import { AccountSection } from '../src/screens/settings/AccountSection';
 import { AppearanceSection } from '../src/screens/settings/AppearanceSection';
+import { SessionContext } from '../src/storeHooks';
 
 export default { title: 'Screens/Settings', component: Navigation };
 

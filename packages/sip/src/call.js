@@ -1,7 +1,7 @@
 import { SessionState } from 'sip.js/lib/api/session-state.js';
 import { SignalingState } from 'sip.js/lib/core/session/session.js';
 
-import { createSound } from './callAudio.js';
+import { createCallAudio } from './callAudio.js';
 import { createDtmf } from './dtmf.js';
 import { reasonForStatus, wasAnsweredElsewhere } from './endReasons.js';
 import { createHolding } from './holding.js';
@@ -57,7 +57,7 @@ export const createCall = ({
   };
 
   const party = followParty(record);
-  const sound = createSound({
+  const sound = createCallAudio({
     platform,
     onMicrophoneFault: () => end('microphone'),
     // With no other microphone, the fault above ends the call.

@@ -1,5 +1,9 @@
 /** One call's microphone and loudspeaker, and whoever listens in on them. */
-export const createSound = ({ platform, onMicrophoneFault, onUnplugged }) => {
+export const createCallAudio = ({
+  platform,
+  onMicrophoneFault,
+  onUnplugged
+}) => {
   const tracks = { local: null, remote: null };
   const taps = new Set();
   let opening = null;

@@ -1,18 +1,13 @@
 import './pluralRules';
 import { createInstance } from 'i18next';
 import mapValues from 'lodash/mapValues';
-import merge from 'lodash/merge';
 
-import en from './en';
-import ru from './ru';
-import uzCyrl from './uz-Cyrl';
-import uzLatn from './uz-Latn';
+import en from './en.json';
+import ru from './ru.json';
+import uzCyrl from './uz-Cyrl.json';
+import uzLatn from './uz-Latn.json';
 
-// A language is a file for each subject, and any of them may add to `refusals`.
-export const translations = mapValues(
-  { 'uz-Latn': uzLatn, 'uz-Cyrl': uzCyrl, ru, en },
-  subjects => merge({}, ...subjects)
-);
+export const translations = { 'uz-Latn': uzLatn, 'uz-Cyrl': uzCyrl, ru, en };
 
 export const createTranslator = language => {
   const i18n = createInstance();

@@ -9,12 +9,12 @@ import { ConfirmDialog } from '../components/Dialogs';
 import { Dropdown } from '../components/Fields';
 import { Column, Page } from '../components/Panes';
 import { Caption, Title } from '../components/Typography';
-import { useRuntime } from '../context';
 import { LANGUAGE_CHOICES } from '../rules/language';
 import { addressFor } from '../rules/serverAddress';
 import { codeSignInSchema, signInSchema } from '../rules/signInForm';
 import { useAccess } from '../store/access';
 import { usePreferences } from '../store/preferences';
+import { useRuntime } from '../storeHooks';
 import { space } from '../theme';
 
 const whySignedOut = ({ sealedBy }) => ({

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FailedState, LoadingState } from '../components/Notices';
-import { useRuntime } from '../context';
+import { useRuntime } from '../storeHooks';
 
 export const StartScreen = ({ phase }) => {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../components/Dialogs';
 import { EditorPage } from '../components/EditorPage';
 import { FormField } from '../components/Fields';
-import { useRuntime } from '../context';
 import { templateFormSchema } from '../rules/messageForms';
 import { refusalKeys } from '../rules/refusalKeys';
 import { useTemplates } from '../store/messageLists';
 import { useNotices } from '../store/notices';
+import { useRuntime } from '../storeHooks';
 
 /** Edits the route's `template`, or makes a new one. */
 export const TemplateEditorScreen = ({ navigation, route }) => {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
-import { runtimeHook } from '../context';
+import { runtimeHook } from '../storeHooks';
 
 /** Who may use the app now. */
 export const createAccess = () =>

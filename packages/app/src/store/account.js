@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
-import { sessionHook } from '../context';
+import { sessionHook } from '../storeHooks';
 
 /** The Account, less its password, which only the secure store holds. */
 export const createAccount = saved =>

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { sessionHook } from '../context';
+import { sessionHook } from '../storeHooks';
 
 export const createAlertPermission = alerts =>
   createStore(set => {

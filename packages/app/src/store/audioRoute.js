@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
-import { sessionHook } from '../context';
+import { sessionHook } from '../storeHooks';
 
 /** Where a call can be heard. Only the device's reports change the state. */
 export const createAudioRoute = ({ select }) =>

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { sessionHook } from '../context';
+import { sessionHook } from '../storeHooks';
 
 /** Whether the system may cut Jarang's connections off to save power. */
 export const createBattery = ({ isRestricted, openSettings }) =>

@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 
-import { sessionHook } from '../context';
+import { sessionHook } from '../storeHooks';
 
 const KEY = 'bookmarks';
 

@@ -4,8 +4,8 @@ import { numberFault, stripNumber } from '@jarang/shared/numbers.js';
 import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
-import { sessionHook } from '../context';
 import { routeNumber } from '../rules/dialPlan';
+import { sessionHook } from '../storeHooks';
 
 const checkedNumber = text => {
   const number = stripNumber(text);

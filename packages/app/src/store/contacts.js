@@ -1,9 +1,9 @@
 import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
-import { sessionHook } from '../context';
 import { MAX_VCARD_BYTES, planContactImport } from '../rules/contactImport';
 import { writeCards } from '../rules/vcardWriter';
+import { sessionHook } from '../storeHooks';
 
 /** Contacts, each stored with its ContactPhones, so that none is left behind. */
 export const createContacts = ({ list, files, newId }) =>

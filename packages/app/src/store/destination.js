@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { runtimeHook } from '../context';
+import { runtimeHook } from '../storeHooks';
 
 /** Where an alert or link leads. It waits here until screens can be shown. */
 export const createDestination = () =>

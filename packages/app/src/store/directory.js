@@ -2,10 +2,10 @@ import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
-import { sessionHook } from '../context';
 import { buildLookups } from '../rules/directoryLookups';
 import { createDirectorySearch } from '../rules/directorySearch';
 import { runInSlices } from '../rules/slices';
+import { sessionHook } from '../storeHooks';
 
 /**
  * The DirectoryEmployees. `find`, `findByNumber`, `search` and

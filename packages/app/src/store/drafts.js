@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import { createStore } from 'zustand';
 
-import { sessionHook } from '../context';
+import { sessionHook } from '../storeHooks';
 
 /** Unsent text as `{ id, recipientIds, text }`, by the id of its thread. */
 export const createDrafts = ({ rows, onFailure }) =>

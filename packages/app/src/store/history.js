@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
-import { sessionHook } from '../context';
+import { sessionHook } from '../storeHooks';
 
 /** CallRecords, newest first. */
 export const createHistory = ({ list, onFailure }) =>

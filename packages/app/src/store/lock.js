@@ -2,7 +2,6 @@ import pick from 'lodash/pick';
 import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
-import { runtimeHook } from '../context';
 import {
   hashPin,
   isRightPin,
@@ -11,6 +10,7 @@ import {
   WRONG_PINS_TO_WAIT,
   WRONG_PINS_TO_WIPE
 } from '../rules/pinPolicy';
+import { runtimeHook } from '../storeHooks';
 
 const SECRET_NAME = 'pin';
 const NO_PIN = {

@@ -7,7 +7,6 @@ import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
-import { sessionHook } from '../context';
 import {
   EMPTY_MAILBOX,
   afterChanges,
@@ -24,6 +23,7 @@ import {
   withChanges,
   withEarlierPage
 } from '../rules/threadHistory';
+import { sessionHook } from '../storeHooks';
 
 /**
  * The user's threads, and the histories of those that are open. Whatever asks

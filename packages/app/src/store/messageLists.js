@@ -2,7 +2,7 @@ import isMatch from 'lodash/isMatch';
 import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 
-import { sessionHook } from '../context';
+import { sessionHook } from '../storeHooks';
 
 /**
  * The user's `templates` or `categories`, by `name`. The server keeps them, and

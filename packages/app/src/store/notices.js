@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
-import { runtimeHook } from '../context';
 import { refusalKeys } from '../rules/refusalKeys';
+import { runtimeHook } from '../storeHooks';
 
 /** The one passing message on the screen, as a locale key. */
 export const createNotices = () =>

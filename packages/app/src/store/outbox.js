@@ -5,7 +5,7 @@ import pRetry from 'p-retry';
 import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
-import { sessionHook } from '../context';
+import { sessionHook } from '../storeHooks';
 
 const TRIES = 3;
 // 5 s and then 15 s, which outlasts a restart of the server or its database.

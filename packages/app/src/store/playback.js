@@ -1,7 +1,7 @@
 import { Refusal } from '@jarang/shared/errors.js';
 import { createStore } from 'zustand';
 
-import { sessionHook } from '../context';
+import { sessionHook } from '../storeHooks';
 
 const STOPPED = { recordingId: null, isPlaying: false, positionSec: 0 };
 

@@ -5,8 +5,8 @@ import {
   subscribeWithSelector
 } from 'zustand/middleware';
 
-import { runtimeHook } from '../context';
 import { defaultLanguage } from '../rules/language';
+import { runtimeHook } from '../storeHooks';
 
 const PERSONAL_CHOICES = {
   notifyCalls: true,

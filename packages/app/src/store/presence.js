@@ -3,7 +3,7 @@ import pick from 'lodash/pick';
 import throttle from 'lodash/throttle';
 import { createStore } from 'zustand';
 
-import { sessionHook } from '../context';
+import { sessionHook } from '../storeHooks';
 
 // Scrolling changes who is on screen with every frame.
 const ASK_EVERY_MS = 250;

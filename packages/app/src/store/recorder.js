@@ -2,9 +2,9 @@ import { Refusal } from '@jarang/shared/errors.js';
 import without from 'lodash/without';
 import { createStore } from 'zustand';
 
-import { sessionHook } from '../context';
 import { createMixer } from '../rules/mixer';
 import { BYTES_TO_START, canRecord, isAudible } from '../rules/recordingPolicy';
+import { sessionHook } from '../storeHooks';
 
 const FIRST_SOUND_LIMIT_MS = 5000;
 

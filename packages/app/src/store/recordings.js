@@ -3,8 +3,8 @@ import { RECORDING_RATE } from '@jarang/shared/wav.js';
 import PQueue from 'p-queue';
 import { createStore } from 'zustand';
 
-import { sessionHook } from '../context';
 import { BYTES_TO_GO_ON } from '../rules/recordingPolicy';
+import { sessionHook } from '../storeHooks';
 
 /**
  * Recordings, newest first. One whose `durationSec` is 0 is being written, or

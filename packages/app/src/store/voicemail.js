@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import { sessionHook } from '../context';
+import { sessionHook } from '../storeHooks';
 
 /** What the PBX last said of the mailbox. */
 export const createVoicemail = () =>

@@ -6,10 +6,10 @@ import { useNamedCategories } from './names';
 import { DialogButtons } from '../../components/Dialogs';
 import { FormField } from '../../components/Fields';
 import { Banner } from '../../components/Notices';
-import { useRuntime } from '../../context';
 import { categoryFormSchema } from '../../rules/messageForms';
 import { refusalKeys } from '../../rules/refusalKeys';
 import { useCategories } from '../../store/messageLists';
+import { useRuntime } from '../../storeHooks';
 
 /** The inside of a dialog that renames `category`, or makes a new one. */
 export const CategoryForm = ({ category, onSaved, onCancel }) => {

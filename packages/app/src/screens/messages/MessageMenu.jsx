@@ -9,10 +9,10 @@ import { RadioList } from '../../components/Choices';
 import { ActionButton } from '../../components/Controls';
 import { Dialog, MenuRows } from '../../components/Dialogs';
 import { Caption } from '../../components/Typography';
-import { useRuntime } from '../../context';
 import { useMailbox } from '../../store/mailbox';
 import { useNotices } from '../../store/notices';
 import { useOutbox } from '../../store/outbox';
+import { useRuntime } from '../../storeHooks';
 
 const TITLES = {
   actions: 'messages.actions',

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useIsConcealed } from '../../components/Panes';
-import { useRuntime } from '../../context';
 import { unreadCountOf } from '../../rules/mailbox';
 import { useMailbox } from '../../store/mailbox';
+import { useRuntime } from '../../storeHooks';
 
 /** False behind another screen, a call or the lock, and in the background. */
 const useIsInView = () => {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { SignOutDialog } from './SignOutDialog';
 import { Fact, LinkOption } from '../../components/Options';
-import { useRuntime, useSession } from '../../context';
 import { formatServerAddress } from '../../rules/serverAddress';
 import { useAccount } from '../../store/account';
+import { useRuntime, useSession } from '../../storeHooks';
 import { ExportContactsButton } from '../contacts/ExportContactsButton';
 
 export const AccountSection = () => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PreferenceSwitch } from './PreferenceSwitch';
 import { LinkOption } from '../../components/Options';
-import { useRuntime } from '../../context';
+import { useRuntime } from '../../storeHooks';
 
 export const CallsSection = ({ navigation }) => {
   const { t } = useTranslation();

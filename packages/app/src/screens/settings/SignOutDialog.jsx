@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/Dialogs';
-import { useRuntime } from '../../context';
+import { useRuntime } from '../../storeHooks';
 
 export const SignOutDialog = ({ onClose, children }) => {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/Controls';
 import { FormField } from '../../components/Fields';
 import { Banner } from '../../components/Notices';
-import { useRuntime } from '../../context';
+import { useRuntime } from '../../storeHooks';
 
 /** Asks for a sign-in code, and takes it or one that the administrator printed. */
 export const CodeFields = () => {
