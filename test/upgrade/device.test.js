@@ -4,7 +4,7 @@ import { cpSync, readFileSync } from 'node:fs';
 
 import { RECORDING_RATE } from '@jarang/shared/wav.js';
 
-import { createPhone } from './phone.js';
+import { createPhone } from './storedPhone.js';
 import {
   keptJson,
   keptPath,
