@@ -19,10 +19,6 @@ export const startServer = async ({
   const services = { ...senders, db, io, config, logger, onClose };
   listener.on('request', createApp(services));
   io.attach(listener);
-  // Otherwise each connection keeps its HTTP request for as long as it lives.
-  io.engine.on('connection', connection => {
-    connection.request = null;
-  });
 
   const port = await listen(listener, config);
   watchDatabase(services);
