@@ -10,6 +10,14 @@ const MOMENT_LOCALES = {
   en: 'en'
 };
 
+// Uzbek writes months in lower case.
+moment.updateLocale('uz-latn', {
+  months: moment
+    .localeData('uz-latn')
+    .months()
+    .map(name => name.toLowerCase())
+});
+
 // Importing a locale makes it the default.
 moment.locale('en');
 
