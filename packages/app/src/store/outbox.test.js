@@ -58,7 +58,10 @@ test('what was written offline over several starts goes out in order', async () 
   await emptied(app);
 
   expect(await bodiesOf(dilnoza)).toEqual(bodies);
-  expect(await app.read(threadIdOf([aziz.id, dilnoza.id]), 40)).toEqual(bodies);
+  const threadId = threadIdOf([aziz.id, dilnoza.id]);
+  // As the screen does: sends that beat the first catch-up count as earlier.
+  await app.mailbox.getState().loadEarlier(threadId);
+  expect(await app.read(threadId, 40)).toEqual(bodies);
 });
 
 test('time without a network uses no try, though the socket looks connected', async () => {
