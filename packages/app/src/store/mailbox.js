@@ -65,10 +65,14 @@ export const createMailbox = ({ server, cache, events }) =>
       };
 
       const fetchForOffline = async ids => {
+        const { newestOrder } = get();
+        const fetchOnce = async id => {
+          // A message that came meanwhile begins a history without its past.
+          const oldest = (await historyOf(id))?.messages[0];
+          if (!oldest || oldest.order > newestOrder) await fetchEarlier(id);
+        };
         for (const id of ids) {
-          const fetchOnce = async () =>
-            (await historyOf(id)) ?? fetchEarlier(id);
-          if (server.isConnected()) await turns.add(fetchOnce);
+          if (server.isConnected()) await turns.add(() => fetchOnce(id));
         }
       };
 

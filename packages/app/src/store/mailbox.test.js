@@ -57,6 +57,23 @@ test('250 messages missed and one more during catch-up arrive once each, in orde
   expect(unreadOf(app.mailbox.getState())).toBe(253);
 });
 
+test('a thread that gets a message during the first fetch is kept whole for reading offline', async () => {
+  const { aziz, dilnoza } = office;
+  const { threadId } = await office.send(dilnoza, aziz, 'Earlier');
+  const app = startMessagingApp(office, aziz);
+  app.intercept = async (name, send) => {
+    const reply = await send();
+    if (name === 'GET /messages/threads') {
+      await app.outbox.getState().send([dilnoza.id], 'Meanwhile');
+      await until(app.outbox, state => state.messages[0].state === 'sent');
+    }
+    return reply;
+  };
+  await app.connect();
+
+  expect(await app.read(threadId, 2)).toEqual(['Earlier', 'Meanwhile']);
+});
+
 test('a reconnection costs one request, and a live message none', async () => {
   const { app, threadId } = await offlineApp();
   await app.connect();
