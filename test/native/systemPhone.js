@@ -19,7 +19,7 @@ afterEach(async () => {
 export const launchPhone = async arrange => {
   const services = '@jarang/app/src/services';
   const world = createScriptedWorld({
-    ...require(`${services}/telephonyAdapters`).createTelephonyAdapters(),
+    ...require(`${services}/telephony`).telephony,
     tones: require(`${services}/tones`).createTones()
   });
   arrange?.(world);

@@ -1,7 +1,7 @@
-import { battery } from './telephony/battery';
-import { callAudio } from './telephony/callAudio';
-import { coverPreview } from './telephony/preview';
-import { openSystemPhone } from './telephony/systemPhone';
+import { battery } from './battery';
+import { callAudio } from './callAudio';
+import { coverPreview } from './preview';
+import { openSystemPhone } from './systemPhone';
 
 /**
  * What makes a device a phone. Each has twins for Android and iOS, and the
@@ -12,9 +12,4 @@ import { openSystemPhone } from './telephony/systemPhone';
  * openSystemPhone  Takes the actions of the calls store, for the system's own
  *                  call controls. Gives show(view) and close().
  */
-export const createTelephonyAdapters = () => ({
-  battery,
-  callAudio,
-  coverPreview,
-  openSystemPhone
-});
+export const telephony = { battery, callAudio, coverPreview, openSystemPhone };

@@ -17,6 +17,4 @@ const pick = async ({ maxBytes }) => {
   }
 };
 
-export const createContactAdapters = () => ({
-  files: { pick, share: shareFile, eraseAll: eraseCopies }
-});
+export const files = { pick, share: shareFile, eraseAll: eraseCopies };

@@ -1,4 +1,0 @@
-import { recordingFiles } from './recordingFiles';
-import { openPlayer } from './recordingPlayer';
-
-export const createRecordingAdapters = () => ({ recordingFiles, openPlayer });
