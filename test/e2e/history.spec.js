@@ -58,7 +58,7 @@ test('a long History scrolls on, and keeps its place under another screen', asyn
   organisation
 }) => {
   const page = await openApp(organisation.aziz);
-  await page.evaluate(seedHistory, { callCount: 50_000, recordedSec: 1 });
+  await seedHistory(page, { callCount: 50_000, recordedSec: 1 });
   await page.reload();
   await openTab(page, 'History');
 

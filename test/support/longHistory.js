@@ -1,13 +1,14 @@
-/** Runs in the page: stores 200 calls a day, the newest with a recording. */
-export const seedHistory = async ({ callCount, recordedSec }) => {
-  const write = (database, table, entries) =>
+import { recordSeconds } from './longRecording.js';
+
+// Runs in the page.
+const storeCalls = async ({ callCount, recordedSec }) => {
+  const write = entries =>
     new Promise(resolve => {
-      const opening = indexedDB.open(database);
-      opening.onupgradeneeded = () => opening.result.createObjectStore(table);
+      const opening = indexedDB.open('jarang-data');
       opening.onsuccess = () => {
-        const turn = opening.result.transaction(table, 'readwrite');
+        const turn = opening.result.transaction('values', 'readwrite');
         for (const [key, value] of entries) {
-          turn.objectStore(table).put(value, key);
+          turn.objectStore('values').put(value, key);
         }
         turn.oncomplete = resolve;
       };
@@ -35,20 +36,17 @@ export const seedHistory = async ({ callCount, recordedSec }) => {
     remoteName
   };
 
-  await write('jarang-data', 'values', [
+  await write([
     ['account/recordings/1', JSON.stringify([recording])],
     ...times(callCount / 500, at => [
       `account/history/${callCount / 500 - at}`,
       JSON.stringify(calls.slice(at * 500, (at + 1) * 500))
     ])
   ]);
-  const second = new Int16Array(16_000);
-  await write(
-    'jarang-recordings',
-    'pieces',
-    times(recordedSec, at => [
-      [recording.filePath, (at + 1) * second.length],
-      new Blob([second])
-    ])
-  );
+};
+
+/** Stores 200 calls a day, the newest with a recording. */
+export const seedHistory = async (page, { callCount, recordedSec }) => {
+  await page.evaluate(storeCalls, { callCount, recordedSec });
+  await recordSeconds(page, 'long.wav', recordedSec);
 };
