@@ -34,8 +34,9 @@ const merge = (...lists) => {
   return filled.length === 1 ? filled[0] : [...new Set([].concat(...filled))];
 };
 
-function* buildSearch(unsorted, describe) {
+function* buildSearch(unsorted, describe, onSorted) {
   const items = yield* alphabetical(unsorted, item => describe(item).name);
+  onSorted?.(items);
   const { byWords, byExtension } = yield* buildWordSearch(items, describe);
   const { byLetters, byPhone } = yield* buildDigitSearch(items, describe);
   return {
@@ -55,9 +56,12 @@ function* buildSearch(unsorted, describe) {
   };
 }
 
-/** Resolves to `{ search, suggest }`, without holding up the screen. */
-export const createDirectorySearch = employees =>
-  runInSlices(buildSearch(employees, describeEmployee));
+/**
+ * Resolves to `{ search, suggest }`, without holding up the screen. `onSorted`
+ * gets everyone by name well before that.
+ */
+export const createDirectorySearch = (employees, onSorted) =>
+  runInSlices(buildSearch(employees, describeEmployee, onSorted));
 
 /** The same search, at once: personal contacts are few. */
 export const createContactSearch = contacts =>

@@ -20,11 +20,14 @@ export const createDirectory = ({ cache, fetchChanges, getDialPlan }) =>
 
       const show = async ({ employees, updatedAt }) => {
         set(await runInSlices(buildLookups(employees, getDialPlan())));
-        set({
-          employees,
-          updatedAt,
-          ...(await createDirectorySearch(employees))
-        });
+        // An earlier copy serves until this one can be searched.
+        const listMeanwhile = sorted => {
+          if (get().employees.length > 0) return;
+          const search = query => (query ? [] : sorted);
+          set({ employees, updatedAt, search, isIndexing: true });
+        };
+        const searches = await createDirectorySearch(employees, listMeanwhile);
+        set({ employees, updatedAt, ...searches, isIndexing: false });
       };
 
       const load = async () => {
@@ -65,6 +68,8 @@ export const createDirectory = ({ cache, fetchChanges, getDialPlan }) =>
         employees: [],
         updatedAt: null,
         isRefreshing: false,
+        // Everyone is listed, but a search finds nobody yet.
+        isIndexing: false,
         find: () => undefined,
         findByNumber: () => undefined,
         search: () => [],

@@ -65,6 +65,27 @@ test('edits and deletions are applied in order, and outlast a restart', async ()
   expect(directory().updatedAt).toBe(updatedAt);
 });
 
+test('after a start, everyone is listed before a search is ready', async () => {
+  await session.close();
+  ({ session } = await world.launch({ signIn: false }));
+  const stages = [];
+  session.directory.subscribe(
+    state => state.search,
+    search =>
+      stages.push({
+        isIndexing: directory().isIndexing,
+        listed: search('').length,
+        found: search(ONE.extension).length
+      })
+  );
+  await directory().refresh();
+
+  expect(stages.slice(0, 2)).toEqual([
+    { isIndexing: true, listed: 2, found: 0 },
+    { isIndexing: false, listed: 2, found: 1 }
+  ]);
+});
+
 test('a new copy that is cut off leaves the old one', async () => {
   const { updatedAt } = directory();
   const { failure } = await refreshWith({
