@@ -9,6 +9,11 @@ const UNLINKED = {
   web: /react-native-(callkeep|incall-manager|notify-kit|webrtc)/
 };
 
+// It refuses syntax that a phone cannot run, but is not built for Linux on Arm.
+const hasHermesCompiler = !(
+  process.platform === 'linux' && process.arch === 'arm64'
+);
+
 for (const platform of Object.keys(UNLINKED)) {
   test(`the ${platform} bundle holds the real engine, and nothing of dev/ or test/`, () => {
     const folder = test.info().outputPath('bundle');
@@ -18,7 +23,7 @@ for (const platform of Object.keys(UNLINKED)) {
         'expo',
         'export',
         '--source-maps',
-        '--no-bytecode',
+        ...(hasHermesCompiler ? [] : ['--no-bytecode']),
         '--platform',
         platform,
         '--output-dir',
