@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
-import { io } from 'socket.io-client';
+
+import { openSocket } from './socket.js';
 
 export const draftTo = (recipients, body, details) => ({
   id: randomUUID(),
@@ -11,10 +12,7 @@ export const draftTo = (recipients, body, details) => ({
 
 /** A user's socket, which keeps what it hears and reconnects by itself. */
 export const connectDevice = async (url, { token }) => {
-  const socket = io(url, {
-    auth: { token },
-    forceNew: true,
-    transports: ['websocket'],
+  const socket = openSocket(url, token, {
     reconnectionDelay: 50,
     reconnectionDelayMax: 200
   });
