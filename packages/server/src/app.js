@@ -14,7 +14,6 @@ import {
 } from './http/errors.js';
 import { securityHeaders } from './http/securityHeaders.js';
 import { messageRoutes } from './messages/routes.js';
-import { presenceRoutes } from './presence/routes.js';
 import { pushRoutes } from './push/routes.js';
 
 // Each takes the services, listens to its socket events and gives its routes.
@@ -24,8 +23,7 @@ const FEATURES = [
   codeRoutes,
   pushRoutes,
   directoryRoutes,
-  messageRoutes,
-  presenceRoutes
+  messageRoutes
 ];
 
 const forbidCaching = (request, response, next) => {

@@ -167,6 +167,11 @@ test.each(taking(EVENTS))(
       const reply = await socket.emitWithAck(event, bad);
       expect({ bad, ...reply }).toMatchObject({ bad, status: 400 });
     }
+    const padded = { ...input, pad: 'x'.repeat(70_000) };
+    expect(await socket.emitWithAck(event, padded)).toMatchObject({
+      status: 413,
+      error: { code: 'too_large' }
+    });
     socket.emit(
       event,
       mapValues(input, () => 'x'.repeat(2_000_000))
@@ -175,13 +180,14 @@ test.each(taking(EVENTS))(
   }
 );
 
-test('the table names every event that the server listens to', async () => {
-  const socket = await connectSocket(server.url, stranger.token);
-  const heard = server.services.io.sockets.sockets.get(socket.id).eventNames();
-  socket.close();
-  expect(heard.filter(name => name.includes(':')).sort()).toEqual(
+test('the table names every event, and any other is refused', async () => {
+  expect(server.services.events.names().sort()).toEqual(
     Object.keys(EVENTS).sort()
   );
+  const socket = await connectSocket(server.url, stranger.token);
+  const reply = await socket.emitWithAck('message:sned', MESSAGE);
+  socket.close();
+  expect(reply).toMatchObject({ status: 404 });
 });
 
 test('no secret reaches the log, even from a failed query or the wrong field', async () => {

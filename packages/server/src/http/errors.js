@@ -7,15 +7,20 @@ export const MAX_REQUEST_BYTES = 64 * 1024;
 export const databaseDown = () =>
   new Refusal('unavailable', 'The database is not available.', { status: 503 });
 
+export const tooLarge = () =>
+  new Refusal(
+    'too_large',
+    `A request may hold ${MAX_REQUEST_BYTES} bytes at most.`,
+    { status: 413 }
+  );
+
+/** Also for what is someone else's, so that ids cannot be probed. */
+export const notFound = what =>
+  new Refusal('not_found', `There is no such ${what}.`, { status: 404 });
+
 const refusalFor = (error, logger) => {
   if (error instanceof Refusal) return error;
-  if (error.status === 413) {
-    return new Refusal(
-      'too_large',
-      `A request may hold ${MAX_REQUEST_BYTES} bytes at most.`,
-      { status: 413 }
-    );
-  }
+  if (error.status === 413) return tooLarge();
   if (error.status >= 400 && error.status < 500) {
     return new Refusal('invalid_request', 'The request is malformed.', {
       status: error.status
@@ -34,7 +39,7 @@ export const describeFailure = (error, logger) => {
 };
 
 export const refuseUnknownRoute = () => {
-  throw new Refusal('not_found', 'There is no such route.', { status: 404 });
+  throw notFound('route');
 };
 
 export const sendErrors = logger => (thrown, request, response, next) => {

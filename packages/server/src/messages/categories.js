@@ -10,8 +10,8 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { announceChanges, moveAllToInbox, moveCopy } from './marks.js';
 import { listRoutes } from './ownedRows.js';
-import { notFound } from './refusals.js';
 import { categories, mailboxes } from './tables.js';
+import { notFound } from '../http/errors.js';
 
 const isSystem = id => SYSTEM_CATEGORIES.some(category => category.id === id);
 

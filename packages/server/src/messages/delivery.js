@@ -2,16 +2,12 @@ import { MESSAGE_EVENTS } from '@jarang/shared/messages.js';
 
 import { sendersCopy } from './store.js';
 import { onDatabaseBack } from '../db/recovery.js';
-import { peersOf } from '../realtime/peers.js';
 import { socketsOf } from '../realtime/sockets.js';
 
 const STORED = 'messages stored';
 
 /** Gives the function that tells participants' devices of a committed batch. */
-export const createDelivery = services => {
-  const { db, io } = services;
-  const peers = peersOf(services);
-
+export const createDelivery = ({ db, io, peers }) => {
   const deliverHere = outcomes => {
     for (const { message, steps, socketId } of outcomes) {
       for (const [userId, step] of steps) {

@@ -6,10 +6,10 @@ import { Router } from 'express';
 import { randomUUID } from 'node:crypto';
 import { object } from 'yup';
 
-import { notFound } from './refusals.js';
 import { mailboxes } from './tables.js';
 import { newStamp } from './versions.js';
 import { requireToken } from '../auth/requireToken.js';
+import { notFound } from '../http/errors.js';
 import { validate } from '../http/validate.js';
 import { userRoom } from '../realtime/sockets.js';
 

@@ -11,7 +11,6 @@ import { createSender } from './sending.js';
 import { templateRoutes } from './templates.js';
 import { requireToken } from '../auth/requireToken.js';
 import { validate } from '../http/validate.js';
-import { answerEvent } from '../realtime/answerEvent.js';
 
 /** Gives `(userId, input)`, which checks the input's fields and then acts. */
 const taking = (fields, act) => {
@@ -50,15 +49,13 @@ const answer = action => async (request, response) => {
 export const messageRoutes = services => {
   const actions = createActions(services);
 
-  services.io.on('connection', socket => {
-    const listen = (event, action) =>
-      answerEvent(services, socket, event, (input, user) =>
-        action(user.id, input, socket.id)
-      );
-    listen(MESSAGE_EVENTS.send, actions.send);
-    listen(MESSAGE_EVENTS.catchUp, actions.catchUp);
-    listen(MESSAGE_EVENTS.read, actions.markRead);
-  });
+  const answerEvent = (event, action) =>
+    services.events.answer(event, (input, socket) =>
+      action(socket.data.user.id, input, socket.id)
+    );
+  answerEvent(MESSAGE_EVENTS.send, actions.send);
+  answerEvent(MESSAGE_EVENTS.catchUp, actions.catchUp);
+  answerEvent(MESSAGE_EVENTS.read, actions.markRead);
 
   return Router()
     .use('/messages', requireToken(services))

@@ -5,9 +5,9 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { createBatches } from './batches.js';
 import { createDelivery } from './delivery.js';
-import { notFound } from './refusals.js';
 import { prepareStore, sendersCopy } from './store.js';
 import { messages } from './tables.js';
+import { notFound } from '../http/errors.js';
 import { validate } from '../http/validate.js';
 
 // Far above what a person can queue offline, so that only a runaway meets it.

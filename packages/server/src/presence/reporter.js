@@ -2,7 +2,6 @@ import clamp from 'lodash/clamp.js';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import { strongestOf } from './board.js';
-import { peersOf } from '../realtime/peers.js';
 import { socketsOf } from '../realtime/sockets.js';
 
 const THIS_PROCESS = 'this';
@@ -15,8 +14,7 @@ const roundMsAfter = arrivals => clamp(arrivals * 8, 20, 1000);
  * Keeps the board in step with the other processes. Gives `report(userId)`, for
  * when that user's sockets in this process have changed.
  */
-export const createReporter = (services, board) => {
-  const peers = peersOf(services);
+export const createReporter = ({ io, peers, onClose }, board) => {
   const unreported = new Set();
   let arrivals = 0;
   let isReporting = false;
@@ -33,13 +31,13 @@ export const createReporter = (services, board) => {
     // One of the lost notes may have been the same request.
     tellOfAll();
   });
-  services.onClose(() => {
+  onClose(() => {
     isClosed = true;
   });
 
   const entryOf = userId => [
     userId,
-    strongestOf(socketsOf(services.io, userId).map(it => it.data.presence))
+    strongestOf(socketsOf(io, userId).map(it => it.data.presence))
   ];
 
   const reportInRounds = async () => {

@@ -13,7 +13,6 @@ import {
 } from './queries.js';
 import { requireToken } from '../auth/requireToken.js';
 import { validate } from '../http/validate.js';
-import { answerEvent } from '../realtime/answerEvent.js';
 
 const registrationSchema = object({ token: text().required().max(200) });
 const settledSchema = object({ id: text().required().uuid() });
@@ -48,19 +47,18 @@ const requireGateway = secret => {
 };
 
 export const pushRoutes = services => {
-  const { config, db, io } = services;
+  const { config, db, io, events } = services;
   const pushStateOf = preparePushState(db);
   const routes = Router();
 
-  io.on('connection', socket => {
-    answerEvent(services, socket, PUSH_EVENTS.listen, async (_, user) => {
-      socket.join(deviceRoom(user.id, user.deviceId));
-      const { isRegistered, calls } = await pushStateOf(user);
-      return { isRegistered, calls: calls.map(describeCall) };
-    });
-    answerEvent(services, socket, PUSH_EVENTS.settle, async (input, user) => {
-      await forgetCall(db, user, validate(settledSchema, input).id);
-    });
+  events.answer(PUSH_EVENTS.listen, async (_, socket) => {
+    const { user } = socket.data;
+    socket.join(deviceRoom(user.id, user.deviceId));
+    const { isRegistered, calls } = await pushStateOf(user);
+    return { isRegistered, calls: calls.map(describeCall) };
+  });
+  events.answer(PUSH_EVENTS.settle, async (input, { data }) => {
+    await forgetCall(db, data.user, validate(settledSchema, input).id);
   });
 
   routes.post(

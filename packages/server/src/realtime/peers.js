@@ -15,7 +15,7 @@ const BEATS_UNTIL_GONE = 5;
  * - `missed`: notes of that peer were lost, or sent before we met;
  * - `gone`: it stopped or died, perhaps before telling of its last work.
  */
-const createPeers = ({ db, io, onClose }) => {
+export const createPeers = ({ db, io, onClose }) => {
   const ownId = randomUUID();
   const events = new EventEmitter();
   const peers = new Map();
@@ -91,14 +91,4 @@ const createPeers = ({ db, io, onClose }) => {
       else sent++;
     }
   };
-};
-
-const peersByServer = new WeakMap();
-
-/** A server's features share one set of peers. */
-export const peersOf = services => {
-  if (!peersByServer.has(services.io)) {
-    peersByServer.set(services.io, createPeers(services));
-  }
-  return peersByServer.get(services.io);
 };

@@ -2,7 +2,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 
 import { authenticate } from '../auth/tokens.js';
-import { describeFailure, MAX_REQUEST_BYTES } from '../http/errors.js';
+import { describeFailure } from '../http/errors.js';
 
 export const userRoom = userId => `user:${userId}`;
 
@@ -23,7 +23,6 @@ const requireSocketToken =
 export const createSocketServer = ({ db, config, logger }) => {
   const io = new Server({
     serveClient: false,
-    maxHttpBufferSize: MAX_REQUEST_BYTES,
     cors: { origin: config.allowedOrigins },
     adapter: createAdapter(db.$client, {
       // The default lets a payload land on NOTIFY's 8,000-byte limit.

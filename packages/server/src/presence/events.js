@@ -4,14 +4,12 @@ import {
   PRESENCE_EVENTS,
   PRESENCE_STATES
 } from '@jarang/shared/presence.js';
-import { Router } from 'express';
 import { array, object, string } from 'yup';
 
 import { createBoard } from './board.js';
 import { createFollowers } from './followers.js';
 import { createReporter } from './reporter.js';
 import { validate } from '../http/validate.js';
-import { answerEvent } from '../realtime/answerEvent.js';
 
 const stateSchema = object({
   state: string().required().oneOf(PRESENCE_STATES)
@@ -20,32 +18,31 @@ const followSchema = object({
   ids: array(uuid().required()).required().max(MAX_FOLLOWED)
 });
 
-/** Presence lives in memory and on the socket, so it has no routes of its own. */
-export const presenceRoutes = services => {
+/** Presence lives in memory and on the socket, so it has no routes. */
+export const servePresence = services => {
+  const { io, events } = services;
   const followers = createFollowers();
   const board = createBoard(followers.tell);
   const report = createReporter(services, board);
 
-  services.io.on('connection', socket => {
+  io.on('connection', socket => {
     socket.data.presence = 'available';
     report(socket.data.user.id, { isArrival: true });
-
-    answerEvent(services, socket, PRESENCE_EVENTS.set, (input, user) => {
-      socket.data.presence = validate(stateSchema, input).state;
-      report(user.id);
-    });
-    answerEvent(services, socket, PRESENCE_EVENTS.follow, input => {
-      const { ids } = validate(followSchema, input);
-      followers.follow(socket, ids);
-      return {
-        states: Object.fromEntries(ids.map(id => [id, board.stateOf(id)]))
-      };
-    });
     socket.on('disconnect', () => {
       followers.follow(socket, []);
       report(socket.data.user.id);
     });
   });
 
-  return Router();
+  events.answer(PRESENCE_EVENTS.set, (input, { data }) => {
+    data.presence = validate(stateSchema, input).state;
+    report(data.user.id);
+  });
+  events.answer(PRESENCE_EVENTS.follow, (input, socket) => {
+    const { ids } = validate(followSchema, input);
+    followers.follow(socket, ids);
+    return {
+      states: Object.fromEntries(ids.map(id => [id, board.stateOf(id)]))
+    };
+  });
 };
