@@ -29,6 +29,17 @@ test('disabling closes sockets, refuses the token and sign-in, and can be undone
   expect((await server.logIn(user)).status).toBe(200);
 });
 
+test('an account is not enabled on an extension that has passed on, though it is its username', async () => {
+  await server.addUser({ username: '2040', extension: '2040' });
+  await server.admin(['disable', '2040']);
+  await server.addUser({ username: 'successor', extension: '2040' });
+
+  expect(await server.admin(['enable', '2040'])).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('now belongs to successor')
+  });
+});
+
 test('a revoked device is told so for ever, and the other device goes on', async () => {
   const user = await server.addSignedInUser({
     device: { id: 'lost', name: 'Pixel' }

@@ -29,19 +29,17 @@ export const findByUsername = async (db, username) =>
   (await selectAccounts(db, eq(accounts.username, username.toLowerCase())))[0];
 
 // Extensions get reused, so the enabled holder comes before a leaver.
-const findByExtension = async (db, extension) =>
+export const findByExtension = async (db, extension) =>
   (await selectAccounts(db, eq(employees.extension, extension)))[0];
 
 export const findAccountById = async (db, id) =>
   (await selectAccounts(db, eq(accounts.id, id)))[0];
 
-export const findAccount = async (db, usernameOrExtension) =>
-  (await findByUsername(db, usernameOrExtension)) ??
-  findByExtension(db, usernameOrExtension);
-
 /** The account, if any, and one name for it however the user typed theirs. */
 export const identify = async (db, usernameOrExtension) => {
-  const account = await findAccount(db, usernameOrExtension);
+  const account =
+    (await findByUsername(db, usernameOrExtension)) ??
+    (await findByExtension(db, usernameOrExtension));
   return {
     account,
     who: account?.username ?? usernameOrExtension.toLowerCase()

@@ -8,7 +8,6 @@ import {
   revokeLostDevice,
   setDisabled
 } from '../accounts/lifecycle.js';
-import { findAccount } from '../accounts/queries.js';
 import { devices } from '../auth/tables.js';
 import { devicesOf } from '../auth/tokens.js';
 import { issueCode } from '../codes/queries.js';
@@ -26,13 +25,6 @@ const disable = async ({ db }, account) => {
 };
 
 const enable = async ({ db }, account) => {
-  const holder = await findAccount(db, account.extension);
-  if (account.extension && holder.id !== account.id && !holder.disabled) {
-    throw new Refusal(
-      'conflict',
-      `Extension ${account.extension} now belongs to ${holder.username}. Import a row that gives ${account.username} another one first.`
-    );
-  }
   await setDisabled(db, account.id, false);
   console.log(`Enabled ${account.username}.`);
 };

@@ -1,28 +1,39 @@
-import { between, sql } from 'drizzle-orm';
+import { between, gt, or, sql } from 'drizzle-orm';
 
 import { devices } from './tables.js';
+import { hashToken, TOKEN_LIFE } from './tokens.js';
+import { socketsOf } from '../realtime/sockets.js';
 
 // Covers a transaction that commits some time after it stamped its rows.
 const OVERLAP_S = 10;
 
-/** Makes a check that closes this process's sockets whose token has ended. */
+/** The devices whose token has ended, or is new, within the last `seconds`. */
+const selectChanged = (db, seconds) => {
+  const since = sql`now() - make_interval(secs => ${seconds})`;
+  const hasEnded = between(devices.expiresAt, since, sql`now()`);
+  const isNew = gt(devices.expiresAt, sql`${since} + ${TOKEN_LIFE}`);
+  const { userId, id, tokenHash } = devices;
+  return db
+    .select({ userId, id, tokenHash, hasEnded })
+    .from(devices)
+    .where(or(hasEnded, isNew));
+};
+
+const isVoidedBy = (device, { data, handshake }) =>
+  data.user.deviceId === device.id &&
+  (device.hasEnded || hashToken(handshake.auth.token) !== device.tokenHash);
+
+/** Makes a check that closes this process's sockets whose token is void. */
 export const watchEndedTokens = ({ db, io }) => {
   let checkedAt = performance.now();
   return async () => {
     const startedAt = performance.now();
     const seconds = (startedAt - checkedAt) / 1000 + OVERLAP_S;
-    const since = sql`now() - make_interval(secs => ${seconds})`;
-    const rows = await db
-      .select({ id: devices.userId, deviceId: devices.id })
-      .from(devices)
-      .where(between(devices.expiresAt, since, sql`now()`));
-    checkedAt = startedAt;
-    if (rows.length === 0) return;
-
-    const keyOf = user => `${user.id} ${user.deviceId}`;
-    const ended = new Set(rows.map(keyOf));
-    for (const socket of io.sockets.sockets.values()) {
-      if (ended.has(keyOf(socket.data.user))) socket.disconnect(true);
+    for (const device of await selectChanged(db, seconds)) {
+      for (const socket of socketsOf(io, device.userId)) {
+        if (isVoidedBy(device, socket)) socket.disconnect(true);
+      }
     }
+    checkedAt = startedAt;
   };
 };

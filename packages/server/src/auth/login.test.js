@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { startTestServer } from '../../../../test/support/server.js';
+import { connectSocket, nextEvent } from '../../../../test/support/socket.js';
 
 let server;
 beforeAll(async () => {
@@ -88,4 +89,41 @@ test('signing out ends the token', async () => {
   const signOut = () => server.request('POST /auth/logout', { token });
   expect((await signOut()).status).toBe(204);
   expect((await signOut()).status).toBe(401);
+});
+
+test("a device's new sign-in closes the socket of its old token", async () => {
+  const user = await server.addSignedInUser({ device: { id: 'phone' } });
+  const old = await connectSocket(server.url, user.token);
+  const closed = nextEvent(old, 'disconnect');
+  const { token } = (await server.logIn(user)).body;
+  const current = await connectSocket(server.url, token);
+
+  expect(await closed).toBe('io server disconnect');
+  expect(await current.emitWithAck('presence:set', { state: 'dnd' })).toEqual(
+    {}
+  );
+  current.close();
+});
+
+test('a password that is voided while it is being checked gets no token', async () => {
+  const user = await server.addUser();
+  const { db } = server.services;
+  const isWaitedFor = async tx =>
+    (
+      await tx.execute(
+        sql`select from pg_locks where relation = 'throttles'::regclass and not granted`
+      )
+    ).rowCount > 0;
+
+  // The lock holds the sign-in up after it has read the account.
+  const [signingIn] = await db.transaction(async tx => {
+    await tx.execute(sql`lock table throttles`);
+    const reply = server.logIn(user);
+    while (!(await isWaitedFor(tx)));
+    await tx.execute(
+      sql`update accounts set password_hash = null where id = ${user.id}`
+    );
+    return [reply];
+  });
+  expect((await signingIn).body.error?.code).toBe('wrong_credentials');
 });

@@ -4,7 +4,11 @@ import { Router } from 'express';
 
 import { requireToken } from './requireToken.js';
 import { createGuessGuard } from './throttle.js';
-import { endTokens, issueToken, refuseRevokedDevice } from './tokens.js';
+import {
+  endTokens,
+  issueTokenIfUnchanged,
+  refuseRevokedDevice
+} from './tokens.js';
 import { checkPassword } from '../accounts/passwords.js';
 import { findAccountById, identify } from '../accounts/queries.js';
 import { openSecret } from '../accounts/sipSecrets.js';
@@ -25,6 +29,11 @@ const describeAccount = (config, account) => ({
   }
 });
 
+const wrongCredentials = () =>
+  new Refusal('wrong_credentials', 'Wrong username or password.', {
+    status: 401
+  });
+
 export const authRoutes = services => {
   const { db, config, logger } = services;
   const guard = createGuessGuard(db, 'password');
@@ -42,9 +51,7 @@ export const authRoutes = services => {
         { user: account?.username, ip: request.ip },
         'wrong password'
       );
-      throw new Refusal('wrong_credentials', 'Wrong username or password.', {
-        status: 401
-      });
+      throw wrongCredentials();
     }
     // Only after the right password, so that names cannot be probed.
     if (account.disabled) {
@@ -52,7 +59,8 @@ export const authRoutes = services => {
         status: 403
       });
     }
-    const token = await issueToken(db, account, device);
+    const token = await issueTokenIfUnchanged(db, account, device);
+    if (!token) throw wrongCredentials();
     logger.info({ user: account.username, ip: request.ip }, 'signed in');
     response.json({ token, ...describeAccount(config, account) });
   });

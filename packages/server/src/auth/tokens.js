@@ -7,7 +7,11 @@ import { accounts } from '../accounts/tables.js';
 
 const NOW = sql`clock_timestamp()`;
 
-const hashToken = token => createHash('sha256').update(token).digest('hex');
+// In hours, because a day is not always 24 of them.
+export const TOKEN_LIFE = sql`30 * interval '24 hours'`;
+
+export const hashToken = token =>
+  createHash('sha256').update(token).digest('hex');
 
 const revoked = () =>
   new Refusal('device_revoked', 'This device was revoked.', { status: 401 });
@@ -23,7 +27,7 @@ export const issueToken = async (db, account, device = {}) => {
     name: device.name || 'Unnamed device',
     tokenHash: hashToken(token),
     signedInAt: NOW,
-    expiresAt: sql`${NOW} + interval '30 days'`
+    expiresAt: sql`${NOW} + ${TOKEN_LIFE}`
   };
   await db
     .insert(devices)
@@ -31,6 +35,22 @@ export const issueToken = async (db, account, device = {}) => {
     .onConflictDoUpdate({ target: [devices.userId, devices.id], set: current });
   return token;
 };
+
+/**
+ * Gives no token if the account was disabled or lost its password while that was
+ * being checked: it would outlive the tokens that were ended then.
+ */
+export const issueTokenIfUnchanged = (db, account, device) =>
+  db.transaction(async tx => {
+    const [stored] = await tx
+      .select({ passwordHash: accounts.passwordHash })
+      .from(accounts)
+      .where(and(eq(accounts.id, account.id), eq(accounts.disabled, false)))
+      .for('share');
+    return stored?.passwordHash === account.passwordHash
+      ? issueToken(tx, account, device)
+      : null;
+  });
 
 // Every request and connection runs this query, so it is built once.
 const tokenQueries = new WeakMap();
