@@ -1,8 +1,9 @@
 import { describeCallerId } from '@jarang/shared/callers.js';
 import { contactNameOf } from '@jarang/shared/push.js';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, sql } from 'drizzle-orm';
 
 import { pushedCalls } from './tables.js';
+import { accounts } from '../accounts/tables.js';
 import { devices } from '../auth/tables.js';
 import { devicesOf } from '../auth/tokens.js';
 import { employees } from '../directory/tables.js';
@@ -38,15 +39,29 @@ export const preparePushState = db => {
 export const forgetCall = (db, user, id) =>
   db.delete(pushedCalls).where(and(callsOf(user), eq(pushedCalls.id, id)));
 
+// A phone that was thrown away never settles its calls.
+const forgetOldCalls = (db, userId) =>
+  db
+    .delete(pushedCalls)
+    .where(
+      and(
+        eq(pushedCalls.userId, userId),
+        lt(pushedCalls.startedAt, sql`now() - interval '90 days'`)
+      )
+    );
+
 /** Keeps a report for the device that it names, or all of the extension's. */
 export const keepCall = async (db, report) => {
   const registered = await db
     .select({ userId: devices.userId, deviceId: devices.id })
     .from(devices)
     .innerJoin(employees, eq(employees.id, devices.userId))
+    .innerJoin(accounts, eq(accounts.id, devices.userId))
     .where(
       and(
         eq(employees.extension, report.extension),
+        // A disabled account's extension may be someone else's by now.
+        eq(accounts.disabled, false),
         isNotNull(devices.pushToken)
       )
     );
@@ -61,6 +76,7 @@ export const keepCall = async (db, report) => {
       ...describeCallerId({ user: report.from, name: report.fromName ?? '' })
     }));
   if (rows.length === 0) return [];
+  await forgetOldCalls(db, rows[0].userId);
   return db
     .insert(pushedCalls)
     .values(rows)
