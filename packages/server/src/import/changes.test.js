@@ -36,6 +36,31 @@ test('no second account gets an extension, though its holder only failed to move
   expect(await people()).toEqual(before);
 });
 
+test("a new username may be its owner's extension, but not a colleague's", async () => {
+  const { problems } = await load(
+    staff(
+      '11,Jasur,21',
+      '22,Malika,22',
+      '24,Timur,23',
+      'nodir,Nodir,24',
+      '14,Lola,25'
+    )
+  );
+  expect(problems).toEqual(
+    lines(
+      /^Line 2: skipped: .*extension of Aziz/,
+      /^Line 4: skipped: .*extension of Nodir/
+    )
+  );
+
+  // An account is never renamed, so its username must not block that extension.
+  const swap = await load(staff('22,Malika,11', 'aziz,Aziz,22'));
+  expect(swap.skipped).toEqual([]);
+  expect(swap.problems).toContainEqual(
+    expect.stringMatching(/^Line 3: warning: aziz must sign in by username/)
+  );
+});
+
 test("a newcomer takes a leaver's extension, but not their entry or secret", async () => {
   const { added, removed } = await load(staff('jasur,Jasur,11'), {
     prune: true
@@ -125,7 +150,7 @@ test('after any lists, no accounts share an extension, and a second run changes 
   const header = ['employeeID', 'username', 'name', 'extension', 'enabled'];
   const row = fc.tuple(
     fc.constantFrom('', '', '1', '01', '2', '3'),
-    fc.constantFrom('', '', 'aziz', 'AZIZ', 'olga', 'kim'),
+    fc.constantFrom('', '', 'aziz', 'AZIZ', 'olga', 'kim', '12'),
     fc.constantFrom('Aziz', 'Olga', 'Kim', 'Post'),
     fc.constantFrom('11', '12', '13', '14', '', 'bad'),
     fc.constantFrom('', '', '', 'true', 'false')

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { matchRows } from './identity.js';
 import { applyPbxRows, settleExtensions, settleSecrets } from './lines.js';
+import { settleSignInNames } from './signInNames.js';
 
 const NOBODY = {
   id: null,
@@ -79,6 +80,7 @@ const applyStaffRows = (rows, stored, { prune, secretKey }) => {
   const leaving = new Set(leavers);
   const staying = stored.filter(employee => !leaving.has(employee));
   settleExtensions(good(), staying);
+  settleSignInNames(good(), stored);
   settleSecrets(good(), secretKey);
   return leavers;
 };
