@@ -100,6 +100,15 @@ const threadListSteps = isListed => {
   };
 };
 
+/** The copy whose last change is the first after this version. */
+const changeAfter = version => sql`(
+  select c.*, change.stamp
+  from ${changes} change
+  join lateral ${copyOf(sql`change.message_id`)} c on c.version <= change.version
+  where change.user_id = ${userId} and change.version > ${version}
+  order by change.version limit 1
+)`;
+
 const CHANGE_STEPS = {
   tabs,
   mailbox,
@@ -107,13 +116,17 @@ const CHANGE_STEPS = {
     select coalesce(max(version), 0) as since from ${changes}
     where user_id = ${userId} and version = ${given('version', 'bigint')}
       and stamp = ${given('stamp', 'int')}`,
+  // One hop at a time. Asked for the page at once, PostgreSQL plans for an
+  // average mailbox, and so reads and sorts all of a large one for each page.
   page: sql`
-    select c.*, change.stamp
-    from ${changes} change
-    join lateral ${copyOf(sql`change.message_id`)} c on c.version <= change.version
-    where change.user_id = ${userId}
-      and change.version > (select since from known)
-    order by change.version ${limitOf(PAGE_SIZES.changes)}`,
+    with recursive walked as (
+      select next.*, 1 as place from known, lateral ${changeAfter(sql`since`)} next
+      union all
+      select next.*, place + 1
+      from walked, lateral ${changeAfter(sql`walked.version`)} next
+      where place < ${PAGE_SIZES.changes}
+    )
+    select * from walked`,
   reply: sql`
     select mailbox.*, since,
       (
