@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { array, number, object, string } from 'yup';
+import { mixed, number, object, string } from 'yup';
 
 import { text, trimmedText } from './fields.js';
 
@@ -30,61 +30,85 @@ export const MESSAGE_EVENTS = {
   categoriesChanged: 'categories:changed'
 };
 
+// Phones have no SHA-256 of their own. The server hands in Node's quicker one.
+const portableSha256 = name => bytesToHex(sha256(utf8ToBytes(name)));
+
 /** The same name always gives the same UUID (RFC 9562, version 8). */
-export const uuidOf = name => {
-  const hex = bytesToHex(sha256(utf8ToBytes(name)).subarray(0, 16));
+export const uuidOf = (name, hexSha256 = portableSha256) => {
+  const hex = hexSha256(name);
   return [
     hex.slice(0, 8),
     hex.slice(8, 12),
     `8${hex.slice(13, 16)}`,
     `8${hex.slice(17, 20)}`,
-    hex.slice(20)
+    hex.slice(20, 32)
   ].join('-');
 };
 
 /** A thread is its set of participants, the user included. */
-export const threadIdOf = participantIds =>
-  uuidOf([...new Set(participantIds)].sort().join());
+export const threadIdOf = (participantIds, hexSha256) =>
+  uuidOf([...new Set(participantIds)].sort().join(), hexSha256);
+
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 export const uuid = () =>
   string()
     .transform(value =>
       typeof value === 'string' ? value.toLowerCase() : value
     )
-    .matches(
-      /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i,
-      ({ path }) => `${path} must be a UUID`
-    );
+    .matches(UUID, ({ path }) => `${path} must be a UUID`);
 
 export const messageOrder = () =>
   number().integer().min(0).max(Number.MAX_SAFE_INTEGER);
 
-// Indents and line ends are the writer's, so a body is not trimmed.
-const body = maxLength =>
-  text()
-    .max(maxLength)
-    .test(
-      'required',
-      ({ path }) => `${path} is a required field`,
-      (value, { parent }) => Boolean(value?.trim() || parent?.forwardedFromId)
-    );
+const idFault = (path, id) => {
+  if (!id) return `${path} is a required field`;
+  return typeof id === 'string' && UUID.test(id)
+    ? null
+    : `${path} must be a UUID`;
+};
 
-export const messageSchema = object({
-  id: uuid().required(),
-  recipientIds: array(uuid().required())
-    .required()
-    .min(1)
-    .max(
-      MAX_PARTICIPANTS - 1,
-      `A thread has ${MAX_PARTICIPANTS} participants at most`
-    ),
-  body: body(MAX_MESSAGE_LENGTH),
-  forwardedFromId: uuid().nullable()
-});
+const recipientsFault = ids => {
+  if (!Array.isArray(ids)) return 'recipientIds has the wrong type';
+  if (ids.length === 0) return 'recipientIds must name a colleague';
+  if (ids.length >= MAX_PARTICIPANTS) {
+    return `A thread has ${MAX_PARTICIPANTS} participants at most`;
+  }
+  return ids.map((id, at) => idFault(`recipientIds[${at}]`, id)).find(Boolean);
+};
+
+const contentFault = ({ body = '', forwardedFromId = null }) => {
+  if (typeof body !== 'string') return 'body has the wrong type';
+  if (body.length > MAX_MESSAGE_LENGTH) {
+    return `body must be at most ${MAX_MESSAGE_LENGTH} characters`;
+  }
+  if (body.includes('\0')) return 'body must not hold a NUL character';
+  if (forwardedFromId !== null)
+    return idFault('forwardedFromId', forwardedFromId);
+  return body.trim() ? null : 'body is a required field';
+};
+
+// One test for the whole: a schema for each field takes a sixth of the time that
+// the server spends on a message.
+export const messageSchema = mixed().test(
+  'message',
+  (input, { createError }) => {
+    const fault =
+      idFault('id', input?.id) ??
+      recipientsFault(input.recipientIds ?? []) ??
+      contentFault(input);
+    return !fault || createError({ message: fault });
+  }
+);
 
 export const templateSchema = object({
   title: trimmedText().required().max(MAX_TEMPLATE_TITLE_LENGTH),
-  body: body(MAX_TEMPLATE_BODY_LENGTH)
+  // Indents and line ends are the writer's, so a body is not trimmed.
+  body: text()
+    .max(MAX_TEMPLATE_BODY_LENGTH)
+    .test('required', 'body is a required field', value =>
+      Boolean(value?.trim())
+    )
 });
 
 export const categorySchema = object({

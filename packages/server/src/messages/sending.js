@@ -1,6 +1,7 @@
 import { Refusal } from '@jarang/shared/errors.js';
 import { messageSchema, threadIdOf, uuidOf } from '@jarang/shared/messages.js';
 import { eq } from 'drizzle-orm';
+import { hash } from 'node:crypto';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { createBatches } from './batches.js';
@@ -21,12 +22,14 @@ const refuseRate = ({ msBeforeNext }) => {
   );
 };
 
+const hexSha256 = name => hash('sha256', name);
+
 /** One draft for a message, and one for each recipient of a forward. */
 export const draftsOf = (senderId, input) => {
-  const { id, recipientIds, body, forwardedFromId } = validate(
-    messageSchema,
-    input
-  );
+  const message = validate(messageSchema, input);
+  const id = message.id.toLowerCase();
+  const forwardedFromId = message.forwardedFromId?.toLowerCase();
+  const recipientIds = message.recipientIds.map(each => each.toLowerCase());
   const others = [...new Set(recipientIds)].filter(each => each !== senderId);
   if (others.length === 0) {
     throw new Refusal('invalid_request', 'recipientIds must name a colleague');
@@ -36,10 +39,10 @@ export const draftsOf = (senderId, input) => {
     : [others.sort()];
   return audiences.map((audience, index) => ({
     id: index === 0 ? id : uuidOf(id + audience[0]),
-    threadId: threadIdOf([senderId, ...audience]),
+    threadId: threadIdOf([senderId, ...audience], hexSha256),
     senderId,
     recipientIds: audience,
-    body: forwardedFromId ? undefined : body.toWellFormed(),
+    body: forwardedFromId ? undefined : message.body.toWellFormed(),
     forwardedFromId
   }));
 };
