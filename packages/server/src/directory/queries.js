@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { directoryVersions, employees } from './tables.js';
+import { isoTime } from '../db/isoTime.js';
 
 export const publicEmployeeColumns = {
   id: employees.id,
@@ -10,7 +11,7 @@ export const publicEmployeeColumns = {
   extension: employees.extension,
   phones: employees.phones,
   email: employees.email,
-  updatedAt: employees.updatedAt
+  updatedAt: isoTime(employees.updatedAt)
 };
 
 /**

@@ -20,14 +20,24 @@ export const directoryRoutes = services => {
     maxSize: CACHE_BYTES,
     sizeCalculation: (page, key) => page.length + key.length,
     ignoreFetchAbort: true,
-    fetchMethod: async (key, stale, { context: cursor }) =>
-      gzip(JSON.stringify(await readPage(db, cursor)))
+    fetchMethod: (key, stale, { context }) => buildPage(context)
   });
+  const pageAt = place =>
+    pages.fetch(`${place.mark} ${place.cursor}`, { context: place });
+
+  const buildPage = async ({ mark, cursor, isAhead }) => {
+    const page = await readPage(db, cursor);
+    // Whoever starts a whole copy will ask for the rest, and meet any failure then.
+    if (page.more && (page.full || isAhead)) {
+      pageAt({ mark, cursor: page.cursor, isAhead: true }).catch(() => {});
+    }
+    return gzip(JSON.stringify(page));
+  };
 
   const sendPage = async (request, response) => {
     const cursor = String(request.query.since ?? '');
     const { mark } = await latestVersion(db);
-    const page = await pages.fetch(`${mark} ${cursor}`, { context: cursor });
+    const page = await pageAt({ mark, cursor });
     response.type('json').vary('Accept-Encoding');
     if (request.acceptsEncodings('gzip')) {
       response.set('Content-Encoding', 'gzip').send(page);

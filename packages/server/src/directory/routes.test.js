@@ -103,11 +103,11 @@ test('compresses for a client that accepts it', async () => {
   expect(packed.body).toEqual(plain.body);
 });
 
-test('builds a page once for all the phones that ask', async () => {
+test('builds each of two pages once for all the phones that ask', async () => {
   await addPosts(1);
   const transaction = jest.spyOn(db, 'transaction');
-  await Promise.all(Array.from({ length: 8 }, () => newPhone().readPage()));
-  expect(transaction).toHaveBeenCalledTimes(1);
+  await Promise.all(Array.from({ length: 8 }, () => newPhone().catchUp()));
+  expect(transaction).toHaveBeenCalledTimes(2);
   transaction.mockRestore();
 });
 

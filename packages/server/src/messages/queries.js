@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import mapValues from 'lodash/mapValues.js';
 
 import { categories, changes, copies, mailboxes, messages } from './tables.js';
+import { isoTime } from '../db/isoTime.js';
 import { given, prepareSteps } from '../db/steps.js';
 
 const userId = given('userId', 'uuid');
@@ -12,9 +13,6 @@ export const PAGE_SIZES = { threads: 30, history: 50, changes: 200 };
 
 // Written into the statement: a limit in a parameter makes each run plan anew.
 const limitOf = size => sql.raw(`limit ${size}`);
-
-export const isoTime = column =>
-  sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** The Message for the copy `c`. */
 const message = sql`(

@@ -1,10 +1,10 @@
 import { INBOX_ID, SENT_ID } from '@jarang/shared/messages.js';
 import { sql } from 'drizzle-orm';
 
-import { isoTime } from './queries.js';
 import { copies, mailboxes, messages } from './tables.js';
 import { cursorOf, newStamp, versionSteps } from './versions.js';
 import { accounts } from '../accounts/tables.js';
+import { isoTime } from '../db/isoTime.js';
 import { given, planForRows, prepareSteps } from '../db/steps.js';
 
 // A leaver's mailbox outlives their account, so that their threads can go on.
