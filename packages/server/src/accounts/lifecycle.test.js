@@ -24,6 +24,9 @@ test('disabling closes sockets, refuses the token and sign-in, and can be undone
   expect(await closed).toBe('io server disconnect');
   expect(await tokenFault(user.token)).toBe('invalid_token');
   expect(await codeOf(server.logIn(user))).toBe('account_disabled');
+  await expect(server.addUser({ username: user.username })).rejects.toThrow(
+    'enable it'
+  );
 
   await server.admin(['enable', user.username]);
   expect((await server.logIn(user)).status).toBe(200);

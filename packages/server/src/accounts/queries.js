@@ -53,8 +53,16 @@ export const addAccount = async (
 ) => {
   const passwordHash = password ? await hashPassword(password) : null;
   return changeDirectory(db, async (tx, stamp) => {
-    if (await findByUsername(tx, username)) {
-      throw new Refusal('conflict', `The username "${username}" is taken.`);
+    const namesake = await findByUsername(tx, username);
+    if (namesake) {
+      // An account that an import pruned is in no list.
+      const hint = namesake.disabled
+        ? ' Its account is disabled: enable it, or remove it first.'
+        : '';
+      throw new Refusal(
+        'conflict',
+        `The username "${username}" is taken.${hint}`
+      );
     }
     const holder = await findByExtension(tx, employee.extension);
     if (holder && !holder.disabled) {
