@@ -29,19 +29,17 @@ export const findByUsername = async (db, username) =>
   (await selectAccounts(db, eq(accounts.username, username.toLowerCase())))[0];
 
 // Extensions get reused, so the enabled holder comes before a leaver.
-const findByExtension = async (db, extension) =>
+export const findByExtension = async (db, extension) =>
   (await selectAccounts(db, eq(employees.extension, extension)))[0];
 
 export const findAccountById = async (db, id) =>
   (await selectAccounts(db, eq(accounts.id, id)))[0];
 
-export const findAccount = async (db, usernameOrExtension) =>
-  (await findByUsername(db, usernameOrExtension)) ??
-  findByExtension(db, usernameOrExtension);
-
 /** The account, if any, and one name for it however the user typed theirs. */
 export const identify = async (db, usernameOrExtension) => {
-  const account = await findAccount(db, usernameOrExtension);
+  const account =
+    (await findByUsername(db, usernameOrExtension)) ??
+    (await findByExtension(db, usernameOrExtension));
   return {
     account,
     who: account?.username ?? usernameOrExtension.toLowerCase()
@@ -55,8 +53,16 @@ export const addAccount = async (
 ) => {
   const passwordHash = password ? await hashPassword(password) : null;
   return changeDirectory(db, async (tx, stamp) => {
-    if (await findByUsername(tx, username)) {
-      throw new Refusal('conflict', `The username "${username}" is taken.`);
+    const namesake = await findByUsername(tx, username);
+    if (namesake) {
+      // An account that an import pruned is in no list.
+      const hint = namesake.disabled
+        ? ' Its account is disabled: enable it, or remove it first.'
+        : '';
+      throw new Refusal(
+        'conflict',
+        `The username "${username}" is taken.${hint}`
+      );
     }
     const holder = await findByExtension(tx, employee.extension);
     if (holder && !holder.disabled) {

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import mapValues from 'lodash/mapValues.js';
 
 import { categories, changes, copies, mailboxes, messages } from './tables.js';
+import { isoTime } from '../db/isoTime.js';
 import { given, prepareSteps } from '../db/steps.js';
 
 const userId = given('userId', 'uuid');
@@ -12,9 +13,6 @@ export const PAGE_SIZES = { threads: 30, history: 50, changes: 200 };
 
 // Written into the statement: a limit in a parameter makes each run plan anew.
 const limitOf = size => sql.raw(`limit ${size}`);
-
-export const isoTime = column =>
-  sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** The Message for the copy `c`. */
 const message = sql`(
@@ -100,6 +98,15 @@ const threadListSteps = isListed => {
   };
 };
 
+/** The copy whose last change is the first after this version. */
+const changeAfter = version => sql`(
+  select c.*, change.stamp
+  from ${changes} change
+  join lateral ${copyOf(sql`change.message_id`)} c on c.version <= change.version
+  where change.user_id = ${userId} and change.version > ${version}
+  order by change.version limit 1
+)`;
+
 const CHANGE_STEPS = {
   tabs,
   mailbox,
@@ -107,13 +114,17 @@ const CHANGE_STEPS = {
     select coalesce(max(version), 0) as since from ${changes}
     where user_id = ${userId} and version = ${given('version', 'bigint')}
       and stamp = ${given('stamp', 'int')}`,
+  // One hop at a time. Asked for the page at once, PostgreSQL plans for an
+  // average mailbox, and so reads and sorts all of a large one for each page.
   page: sql`
-    select c.*, change.stamp
-    from ${changes} change
-    join lateral ${copyOf(sql`change.message_id`)} c on c.version <= change.version
-    where change.user_id = ${userId}
-      and change.version > (select since from known)
-    order by change.version ${limitOf(PAGE_SIZES.changes)}`,
+    with recursive walked as (
+      select next.*, 1 as place from known, lateral ${changeAfter(sql`since`)} next
+      union all
+      select next.*, place + 1
+      from walked, lateral ${changeAfter(sql`walked.version`)} next
+      where place < ${PAGE_SIZES.changes}
+    )
+    select * from walked`,
   reply: sql`
     select mailbox.*, since,
       (
