@@ -48,6 +48,20 @@ for (const [loss, lose] of Object.entries(LOSSES)) {
   });
 }
 
+test('a phone on a slow network rings although no push reaches it', async ({
+  network,
+  softphone,
+  deskPhone
+}) => {
+  const aziz = await softphone('2040');
+  const letThrough = network.link.stall();
+  deskPhone.dial('2040');
+  await deskPhone.waitFor(/180 Ringing/);
+  letThrough();
+  await aziz.pickUp();
+  await expectAudioBothWays(aziz, deskPhone);
+});
+
 test('two waiting calls both ring, and one that was given up does not', async ({
   network,
   reports,

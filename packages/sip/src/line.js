@@ -9,6 +9,8 @@ import { createUserAgent } from './userAgent.js';
 import { createVoicemail } from './voicemail.js';
 
 const CONNECT_LIMIT_MS = 5000;
+// The NOTIFY by which the gateway asks for a new REGISTER.
+const REGISTER_EVENT = 'jarang-register';
 const HASTE = { leastMs: 500, growthMs: 25, handshakes: 4 };
 
 // OPTIONS, because not every PBX answers the blank-line ping.
@@ -25,6 +27,7 @@ export const openLine = ({ account, platform, isInCall, emit, onInvite }) => {
   const events = createEmitter();
   let triesSinceLoss = 0;
   let isNetworkNew = false;
+  let isClosing = false;
 
   const hastyLimitMs = () =>
     Math.max(HASTE.leastMs, HASTE.handshakes * transport.handshakeMs);
@@ -47,6 +50,16 @@ export const openLine = ({ account, platform, isInCall, emit, onInvite }) => {
     events.emit('lost');
   };
 
+  const onNotify = notification => {
+    if (notification.request.getHeader('event') !== REGISTER_EVENT) {
+      return voicemail.onNotify(notification);
+    }
+    notification.accept();
+    if (isClosing || registration.state() === 'failed') return;
+    voicemail.forget();
+    registration.tryNow();
+  };
+
   const onTraffic = () => heartbeat.noteTraffic();
   const userAgent = createUserAgent({
     account,
@@ -55,12 +68,7 @@ export const openLine = ({ account, platform, isInCall, emit, onInvite }) => {
       connectLimitMs,
       onTraffic
     },
-    delegate: {
-      onInvite,
-      onDisconnect,
-      onConnect: onTraffic,
-      onNotify: notification => voicemail.onNotify(notification)
-    }
+    delegate: { onInvite, onDisconnect, onNotify, onConnect: onTraffic }
   });
   const { transport } = userAgent;
 
@@ -89,7 +97,7 @@ export const openLine = ({ account, platform, isInCall, emit, onInvite }) => {
     userAgent,
     report: summary => emit('voicemail', summary)
   });
-  events.on('lost', voicemail.onLineLost);
+  events.on('lost', voicemail.forget);
   events.on('registered', voicemail.subscribe);
 
   const replaceSocket = () => {
@@ -136,6 +144,7 @@ export const openLine = ({ account, platform, isInCall, emit, onInvite }) => {
 
     close: async () => {
       const wasRegistered = isRegistered();
+      isClosing = true;
       registration.stop();
       if (wasRegistered) await registrar.unregister();
       heartbeat.stop();

@@ -13,6 +13,17 @@ const ACCOUNT = {
   deviceId: 'device'
 };
 
+const PLEASE_REGISTER = [
+  'NOTIFY sip:2040@127.0.0.1 SIP/2.0',
+  'Via: SIP/2.0/WS 127.0.0.1;branch=z9hG4bK1',
+  'From: <sip:2040@127.0.0.1>;tag=1',
+  'To: <sip:2040@127.0.0.1>',
+  'Call-ID: 1',
+  'CSeq: 1 NOTIFY',
+  'Event: jarang-register',
+  '\r\n'
+].join('\r\n');
+
 const pass = seconds => jest.advanceTimersByTimeAsync(seconds * 1000);
 
 /** A line on sockets in memory, with the second of everything that it does. */
@@ -37,7 +48,7 @@ const startLine = async settings => {
         const request = parseSip(text);
         const isRegister = request.method === 'REGISTER';
         if (isRegister) world.registersAt.push(Date.now() / 1000);
-        if (world.network !== 'up') return;
+        if (world.network !== 'up' || !request.method) return;
         const status = isRegister ? world.status : 405;
         const response = responseTo(request, status, 'So', [
           ['Expires', world.grant]
@@ -45,6 +56,7 @@ const startLine = async settings => {
         soon('onmessage', { data: formatSip(response) });
       }
     };
+    world.receive = data => socket.onmessage({ data });
     world.dropSocket = () => socket.onclose();
     if (world.network === 'up') soon('onopen');
     if (world.network === 'refusing') soon('onclose');
@@ -174,6 +186,29 @@ test('wakes on a new socket, unless a call is using the old one', async () => {
   }
   await pass(0);
   expect(world).toMatchObject({ registersAt: [0, 1, 2], socketsAt: [0, 2] });
+});
+
+test.each([
+  ['registered', 200, [0, 1]],
+  ['offline', 408, [0, 1]],
+  ['failed', 403, [0]]
+])(
+  'when %s, is asked to register, and does unless its secret is wrong',
+  async (state, status, registersAt) => {
+    const world = await startLine({ status });
+    await pass(1);
+    world.receive(PLEASE_REGISTER);
+    await pass(1);
+    expect(world).toMatchObject({ state, registersAt, socketsAt: [0] });
+  }
+);
+
+test('does not register again on request once it is leaving', async () => {
+  const world = await startLine();
+  const closing = world.line.close();
+  world.receive(PLEASE_REGISTER);
+  await Promise.all([closing, pass(1)]);
+  expect(world).toMatchObject({ state: 'offline', registersAt: [0, 0] });
 });
 
 test('closes on a dead network, and then stays quiet', async () => {

@@ -26,7 +26,7 @@ const readSummary = (body, extension) => {
 export const createVoicemail = ({ userAgent, report }) => {
   const { uri } = userAgent.configuration;
   let subscriber = null;
-  let isOnLostSocket = false;
+  let isStale = false;
 
   const onNotify = notification => {
     const { request } = notification;
@@ -40,13 +40,14 @@ export const createVoicemail = ({ userAgent, report }) => {
 
   return {
     onNotify,
-    onLineLost: () => {
-      isOnLostSocket = true;
+    /** The PBX may have lost the subscription, or its way to us. */
+    forget: () => {
+      isStale = true;
     },
     subscribe: () => {
       const hasEnded = subscriber?.state === SubscriptionState.Terminated;
-      if (subscriber && !hasEnded && !isOnLostSocket) return;
-      isOnLostSocket = false;
+      if (subscriber && !hasEnded && !isStale) return;
+      isStale = false;
       subscriber?.dispose().catch(() => {});
       subscriber = new Subscriber(userAgent, uri, EVENT, {
         extraHeaders: ['Accept: application/simple-message-summary'],

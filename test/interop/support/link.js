@@ -36,6 +36,12 @@ export const startLink = async targetPort => {
       state = 'frozen';
       sockets.forEach(socket => socket.unpipe());
     },
+    /** Keeps all data back, and gives the function that lets it through. */
+    stall: () => {
+      const stalled = [...sockets];
+      stalled.forEach(socket => socket.cork());
+      return () => stalled.forEach(socket => socket.uncork());
+    },
     /** New connections work again. */
     restore: () => {
       state = 'up';

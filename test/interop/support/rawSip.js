@@ -77,6 +77,12 @@ export const connectRawClient = async ({ ports, certificates }) => {
 
   return {
     send: text => socket.send(text),
+    /** Resolves at the next request of this kind from the gateway. */
+    next: async method => {
+      for await (const [data] of on(socket, 'message')) {
+        if (String(data).startsWith(`${method} `)) return;
+      }
+    },
     /** Gives the status of the final reply. */
     ask: async request => statusOf(await finalReply(request)),
     askWithSecret: async ({ headers = [], ...details }) => {
