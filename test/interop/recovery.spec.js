@@ -84,3 +84,27 @@ test('a conversation outlives a restart of the whole gateway', async ({
   deskPhone.hangUp();
   await aziz.expectCall(id, { endReason: 'remote' });
 });
+
+test('an answer is acknowledged although a restart of the gateway took our ACK', async ({
+  network,
+  softphone,
+  deskPhone
+}) => {
+  const aziz = await softphone('2040');
+  const id = await aziz.do('call', '2100');
+  const [, sequence] = await deskPhone.waitFor(/CSeq: (\d+) INVITE/);
+  await deskPhone.ringing();
+  network.link.stall();
+  deskPhone.answer();
+  // baresip 1.0 can stay deaf to a stream that changes in its first 100 ms.
+  await expectAudioBothWays(aziz, deskPhone);
+  network.link.cut();
+  await network.stop('gateway', 'rtpengine');
+  await aziz.expectCall(id, { reconnecting: true });
+
+  await network.start('rtpengine', 'gateway');
+  network.link.restore();
+  await aziz.expectCall(id, { reconnecting: false, state: 'active' });
+  await expectAudioBothWays(aziz, deskPhone);
+  expect(deskPhone.output()).toContain(`CSeq: ${sequence} ACK`);
+});

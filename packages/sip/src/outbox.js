@@ -1,4 +1,6 @@
 const KEEP_MS = 600_000;
+// RFC 3261, 13.3.1.4: how long the other side waits for an ACK.
+const ACK_WAIT_MS = 32_000;
 const ECHOED_HEADERS = /^(Via|From|To|Call-ID|CSeq|Max-Forwards):[^\r]*/gm;
 
 const isResponse = text => text.startsWith('SIP/');
@@ -30,6 +32,8 @@ const cancelOf = invite =>
     '$1CANCEL'
   );
 
+const isFresh = ({ until }) => until > Date.now();
+
 // With a branch of its own, it also acknowledges a 200 that we never received.
 const asAckOfSuccess = ack => ack.replace(/;branch=[^;\s]+/, '$&.late');
 
@@ -40,6 +44,7 @@ const asAckOfSuccess = ack => ack.replace(/;branch=[^;\s]+/, '$&.late');
 export const createOutbox = () => {
   const unanswered = new Map();
   const waiting = new Map();
+  let recentAcks = [];
 
   const wait = text =>
     waiting.set(transactionOf(text), { text, until: Date.now() + KEEP_MS });
@@ -47,6 +52,9 @@ export const createOutbox = () => {
   return {
     noteSent: text => {
       if (awaitsResponse(text)) unanswered.set(transactionOf(text), text);
+      recentAcks = recentAcks.filter(isFresh);
+      if (isAck(text))
+        recentAcks.push({ text, until: Date.now() + ACK_WAIT_MS });
     },
 
     noteReceived: text => {
@@ -64,6 +72,12 @@ export const createOutbox = () => {
     takeFailures: () => {
       const requests = [...unanswered.values()];
       unanswered.clear();
+      // The other side hangs up for want of an ACK, and can ask for it again
+      // only over the socket that is gone.
+      recentAcks
+        .splice(0)
+        .filter(isFresh)
+        .forEach(({ text }) => wait(text));
       requests.filter(startsCall).map(cancelOf).forEach(wait);
       requests.filter(endsCall).forEach(wait);
       return requests.filter(text => !endsCall(text)).map(failureOf);
@@ -72,7 +86,7 @@ export const createOutbox = () => {
     takeWaiting: () => {
       const kept = [...waiting.values()];
       waiting.clear();
-      return kept.filter(it => it.until > Date.now()).map(it => it.text);
+      return kept.filter(isFresh).map(it => it.text);
     }
   };
 };

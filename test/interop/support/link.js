@@ -36,9 +36,9 @@ export const startLink = async targetPort => {
       state = 'frozen';
       sockets.forEach(socket => socket.unpipe());
     },
-    /** Keeps all data back, and gives the function that lets it through. */
+    /** Keeps back what the apps send. Gives the function that lets it pass. */
     stall: () => {
-      const stalled = [...sockets];
+      const stalled = [...sockets].filter(it => it.remotePort === targetPort);
       stalled.forEach(socket => socket.cork());
       return () => stalled.forEach(socket => socket.uncork());
     },
