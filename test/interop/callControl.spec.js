@@ -60,6 +60,25 @@ for (const way of ['RFC 4733', 'INFO']) {
     await expect.poll(deskPhone.keysHeard).toBe('1123#*00');
     expect(deskPhone.output()).not.toMatch(/^INFO /m);
   });
+
+  test(`keys sent by ${way} reach a menu that has not answered yet`, async ({
+    softphone,
+    others
+  }) => {
+    const aziz = await softphone('2040');
+    if (way === 'INFO') await aziz.sendKeysAsPhonesDo();
+    const menu = await others.baresip('2100', { answerMode: 'early' });
+    const id = await aziz.do('call', '2100');
+    await aziz.expectCall(id, { earlyMedia: true });
+    await menu.waitFor(/incoming rtp/);
+
+    await aziz.do('sendDtmf', id, '12#');
+    await expect.poll(menu.keysHeard).toBe('12#');
+    menu.answer();
+    await aziz.expectCall(id, { state: 'active' });
+    await aziz.do('sendDtmf', id, '3');
+    await expect.poll(menu.keysHeard).toBe('12#3');
+  });
 }
 
 test('an extension with a desk phone rings both, and either can answer', async ({

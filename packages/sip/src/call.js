@@ -33,6 +33,7 @@ export const createCall = ({
   const { direction, remoteNumber } = record.describe();
   let isTransferExpected = false;
   let isNegotiating = direction === 'out';
+  let earlyDialog = null;
 
   const forget = endReason => {
     media.close();
@@ -103,10 +104,11 @@ export const createCall = ({
     isNegotiating = state === SessionState.Establishing;
   });
 
-  const onProgress = ({ message }) => {
+  const onProgress = ({ message, session: dialog }) => {
     party.noteName(message);
     record.update({ state: 'ringing' });
     if (!message.body) return;
+    earlyDialog = dialog;
     // Without early media our own ringback plays, and the call goes on.
     media.playEarly(message.body).then(
       () => record.update({ state: 'ringing', earlyMedia: true }),
@@ -136,7 +138,10 @@ export const createCall = ({
     hold: holding.hold,
     park: holding.park,
     tap: sound.tap,
-    sendDtmf: createDtmf(parts),
+    sendDtmf: createDtmf({
+      ...parts,
+      getDialog: () => session.dialog ?? earlyDialog
+    }),
     refer: destination => refer({ ...parts, expectTransfer }, destination),
     dial: () =>
       session.invite({ requestDelegate }).catch(() => end('media_failed')),

@@ -1,4 +1,3 @@
-import { isConnected } from '@jarang/shared/calls.js';
 import PQueue from 'p-queue';
 
 import { finalResponse, pause } from './waiting.js';
@@ -7,19 +6,23 @@ const TONE_MS = 100;
 const GAP_MS = 70;
 
 /** Makes the function that sends keys in order, however fast they come. */
-export const createDtmf = ({ session, record, media }) => {
+export const createDtmf = ({ record, media, getDialog }) => {
   const infos = new PQueue({ concurrency: 1 });
 
   const sendInfo = async tone => {
-    if (!isConnected(record.describe())) return;
-    const body = {
-      contentDisposition: 'render',
-      contentType: 'application/dtmf-relay',
-      content: `Signal=${tone}\r\nDuration=${TONE_MS}\r\n`
-    };
+    const dialog = getDialog();
+    if (!dialog || record.describe().state === 'ended') return;
+    // Not dialog.info, which refuses an early dialog. RFC 6086 allows one.
+    const info = dialog.createOutgoingRequestMessage('INFO', {
+      body: {
+        contentDisposition: 'render',
+        contentType: 'application/dtmf-relay',
+        content: `Signal=${tone}\r\nDuration=${TONE_MS}\r\n`
+      }
+    });
     // The PBX needs the tone's own time to play it on.
     await Promise.all([
-      finalResponse(delegate => session.dialog.info(delegate, { body })),
+      finalResponse(delegate => dialog.userAgentCore.request(info, delegate)),
       pause(TONE_MS + GAP_MS)
     ]);
   };

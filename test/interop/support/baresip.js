@@ -10,7 +10,12 @@ import { scratchFolder, writeToneFile } from '../../support/tones.js';
  * An ordinary extension: baresip on plain SIP and G.711, humming a tone. Its
  * output holds every SIP message.
  */
-export const startBaresip = async ({ extension, hertz, pbx }) => {
+export const startBaresip = async ({
+  extension,
+  hertz,
+  pbx,
+  answerMode = 'manual'
+}) => {
   const folder = scratchFolder();
   const controlPort = await freePort();
   const tone = writeToneFile(hertz, { sampleRate: SAMPLE_RATE, seconds: 120 });
@@ -36,7 +41,7 @@ snd_path ${folder}
   );
   writeFileSync(
     `${folder}/accounts`,
-    `<sip:${extension}@127.0.0.1>;outbound="${pbx}";auth_pass=secret-${extension}\n`
+    `<sip:${extension}@127.0.0.1>;outbound="${pbx}";auth_pass=secret-${extension};answermode=${answerMode}\n`
   );
 
   const baresip = startProcess('baresip', ['-4', '-s', '-f', folder]);

@@ -69,8 +69,8 @@ export const test = base.extend({
     const pbx = `sip:127.0.0.1:${ports.pbx};transport=udp`;
     const started = [];
     const keep = async starting => started[started.push(await starting) - 1];
-    const phone = start => extension =>
-      keep(start({ extension, hertz: HERTZ[extension], pbx }));
+    const phone = start => (extension, options) =>
+      keep(start({ extension, hertz: HERTZ[extension], pbx, ...options }));
     await provide({
       baresip: phone(startBaresip),
       linphone: phone(startLinphone),
