@@ -197,3 +197,22 @@ test.describe('keys pressed quickly arrive exactly', () => {
     await expect.poll(keys, BRISKLY).toBe('1123#');
   });
 });
+
+test('takes an offer that also holds a refused video stream', async ({
+  aziz,
+  dilnoza,
+  pbx
+}) => {
+  const video = 'm=video 0 UDP/TLS/RTP/SAVPF 96\r\na=mid:1\r\n';
+  pbx.onLeaving(it => ({
+    ...it,
+    body:
+      it.method === 'INVITE'
+        ? it.body + video
+        : it.body?.replace(/m=video.*/s, '')
+  }));
+  const id = await connect(aziz, dilnoza);
+  await aziz.do('hold', id, true);
+  await aziz.do('hold', id, false);
+  await expectConversation(aziz, dilnoza);
+});

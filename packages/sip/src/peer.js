@@ -59,7 +59,10 @@ export const createPeer = ({ platform, iceServers }) => {
 
     answer: async sdp => {
       await connection.setRemoteDescription({ type: 'offer', sdp });
-      const streams = connection.getTransceivers();
+      // A stream that the offer itself refuses has stopped, and would throw.
+      const streams = connection
+        .getTransceivers()
+        .filter(it => it.direction !== 'stopped');
       audio ??= streams.find(it => it.receiver.track.kind === 'audio');
       for (const stream of streams) {
         stream.direction = stream.mid === audio.mid ? 'sendrecv' : 'inactive';
