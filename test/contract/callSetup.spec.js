@@ -89,6 +89,25 @@ test('sends a service code escaped and shows it as dialled, prepared or not', as
   await expect.poll(() => openMicrophones(aziz.page)).toBe(0);
 });
 
+test('cancels a call that is ended before the PBX has asked for the secret', async ({
+  aziz,
+  dilnoza,
+  pbx
+}) => {
+  let challenge;
+  const stop = pbx.onLeaving(message => {
+    if (!isResponseTo('INVITE', 401)(message)) return;
+    challenge = message;
+    return null;
+  });
+  const id = await aziz.do('call', '2045');
+  const invite = await pbx.expectFrom(aziz, isInvite);
+  await aziz.do('hangup', id);
+  stop();
+  pbx.deliver({ ...challenge, uri: contactOf(invite) });
+  await dilnoza.expectCall(id, { endReason: 'remote' });
+});
+
 test('makes its offer again if the browser hid its addresses from the prepared one', async ({
   aziz,
   pbx

@@ -2,8 +2,9 @@ import { SessionState } from 'sip.js/lib/api/session-state.js';
 import { SignalingState } from 'sip.js/lib/core/session/session.js';
 
 import { createCallAudio } from './callAudio.js';
+import { createDialing } from './dialing.js';
 import { createDtmf } from './dtmf.js';
-import { reasonForStatus, wasAnsweredElsewhere } from './endReasons.js';
+import { wasAnsweredElsewhere } from './endReasons.js';
 import { createHolding } from './holding.js';
 import { createMedia } from './media.js';
 import { followParty } from './party.js';
@@ -11,14 +12,6 @@ import { createQualityMeter } from './quality.js';
 import { createRecovery } from './recovery.js';
 import { createReinvite } from './reinvite.js';
 import { refer } from './transfer.js';
-
-const leave = async (session, direction) => {
-  if (session.state === SessionState.Established) return session.bye();
-  // 486 and not 603, so that a desk phone on this extension keeps ringing.
-  return direction === 'in'
-    ? session.reject({ statusCode: 486 })
-    : session.cancel();
-};
 
 /** A switchboard's leg on one sip.js session, which keeps `record` true. */
 export const createCall = ({
@@ -33,7 +26,6 @@ export const createCall = ({
   const { direction, remoteNumber } = record.describe();
   let isTransferExpected = false;
   let isNegotiating = direction === 'out';
-  let earlyDialog = null;
 
   const forget = endReason => {
     media.close();
@@ -45,10 +37,18 @@ export const createCall = ({
     });
   };
 
+  const leave = async () => {
+    if (session.state === SessionState.Established) return session.bye();
+    // 486 and not 603, so that a desk phone on this extension keeps ringing.
+    return direction === 'in'
+      ? session.reject({ statusCode: 486 })
+      : dialing.cancel();
+  };
+
   const end = endReason => {
     if (record.describe().state === 'ended') return;
     // Refused when the session is over already, which is as good.
-    leave(session, direction).catch(() => {});
+    leave().catch(() => {});
     forget(endReason);
   };
 
@@ -73,6 +73,7 @@ export const createCall = ({
       session.dialog.signalingState === SignalingState.HaveRemoteOffer
   });
   const parts = { session, record, media, sound, line, end };
+  const dialing = createDialing({ ...parts, party });
   const holding = createHolding({ ...parts, reinvite: createReinvite(parts) });
   const recovery = createRecovery({ ...parts, reconnect: holding.reconnect });
   const meter = createQualityMeter({
@@ -104,25 +105,6 @@ export const createCall = ({
     isNegotiating = state === SessionState.Establishing;
   });
 
-  const onProgress = ({ message, session: dialog }) => {
-    party.noteName(message);
-    record.update({ state: 'ringing' });
-    if (!message.body) return;
-    earlyDialog = dialog;
-    // Without early media our own ringback plays, and the call goes on.
-    media.playEarly(message.body).then(
-      () => record.update({ state: 'ringing', earlyMedia: true }),
-      () => {}
-    );
-  };
-
-  const requestDelegate = {
-    onProgress,
-    onAccept: ({ message }) => party.noteName(message),
-    onRedirect: () => end('unavailable'),
-    onReject: ({ message }) => end(reasonForStatus(message.statusCode))
-  };
-
   const expectTransfer = isExpected => {
     isTransferExpected = isExpected;
   };
@@ -140,11 +122,10 @@ export const createCall = ({
     tap: sound.tap,
     sendDtmf: createDtmf({
       ...parts,
-      getDialog: () => session.dialog ?? earlyDialog
+      getDialog: () => session.dialog ?? dialing.earlyDialog()
     }),
     refer: destination => refer({ ...parts, expectTransfer }, destination),
-    dial: () =>
-      session.invite({ requestDelegate }).catch(() => end('media_failed')),
+    dial: dialing.dial,
     answer: async () => {
       holding.pickUp();
       if (session.state !== SessionState.Initial) return;
