@@ -58,7 +58,7 @@ export const createCall = ({
   };
 
   const party = followParty(record);
-  const sound = createCallAudio({
+  const audio = createCallAudio({
     platform,
     onMicrophoneFault: () => end('microphone'),
     // With no other microphone, the fault above ends the call.
@@ -67,12 +67,12 @@ export const createCall = ({
   const media = createMedia({
     firstPeer,
     openPeer,
-    sound,
+    audio,
     isOffered: () =>
       !session.dialog ||
       session.dialog.signalingState === SignalingState.HaveRemoteOffer
   });
-  const parts = { session, record, media, sound, line, end };
+  const parts = { session, record, media, audio, line, end };
   const dialing = createDialing({ ...parts, party });
   const holding = createHolding({ ...parts, reinvite: createReinvite(parts) });
   const recovery = createRecovery({ ...parts, reconnect: holding.reconnect });
@@ -119,7 +119,7 @@ export const createCall = ({
     expectTransfer,
     hold: holding.hold,
     park: holding.park,
-    tap: sound.tap,
+    tap: audio.tap,
     sendDtmf: createDtmf({
       ...parts,
       getDialog: () => session.dialog ?? dialing.earlyDialog()
@@ -132,7 +132,7 @@ export const createCall = ({
       await session.accept().catch(() => end('media_failed'));
     },
     mute: muted => {
-      sound.set({ isMuted: muted });
+      audio.set({ isMuted: muted });
       record.update({ muted });
     }
   };

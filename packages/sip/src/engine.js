@@ -120,6 +120,6 @@ export const createEngine = platform => {
       if (line?.isRegistered()) spare.prepare();
     },
 
-    setAudioOutput: async deviceId => platform.setAudioOutput?.(deviceId)
+    setAudioOutput: async deviceId => platform.setAudioOutput(deviceId)
   };
 };

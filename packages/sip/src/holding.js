@@ -3,7 +3,7 @@ import { Refusal } from '@jarang/shared/errors.js';
 import PQueue from 'p-queue';
 
 /** One call's hold. It sends one re-INVITE at a time, for the latest wish. */
-export const createHolding = ({ record, media, sound, reinvite }) => {
+export const createHolding = ({ record, media, audio, reinvite }) => {
   const reinvites = new PQueue({ concurrency: 1 });
   let isWanted = false;
   let isShown = false;
@@ -11,7 +11,7 @@ export const createHolding = ({ record, media, sound, reinvite }) => {
   const show = isHeld => {
     isWanted = isHeld;
     isShown = isHeld;
-    sound.set({ isHeld });
+    audio.set({ isHeld });
     if (['active', 'held'].includes(record.describe().state)) {
       record.update({ state: isHeld ? 'held' : 'active' });
     }
@@ -29,7 +29,7 @@ export const createHolding = ({ record, media, sound, reinvite }) => {
 
   const hold = isHeld => {
     isWanted = isHeld;
-    if (isHeld) sound.set({ isHeld });
+    if (isHeld) audio.set({ isHeld });
     return reinvites.add(() => ask(isHeld));
   };
 

@@ -124,7 +124,7 @@ export const openLine = ({ account, platform, isInCall, emit, onInvite }) => {
       heartbeat.probeWithin(Math.min(CONNECT_LIMIT_MS, hastyLimitMs()));
     },
 
-    check: ({ hasNetworkChanged = false } = {}) => {
+    check: ({ hasNetworkChanged } = {}) => {
       const state = registration.state();
       if (state === 'failed') return registration.catchUp();
       // A socket that slept past its registration is seldom alive.

@@ -14,9 +14,9 @@ const INVITE_HEAD_START_MS = 30;
 
 /**
  * One call's offers and answers, over as many connections as it needs. Hold is
- * written only into the copy that is sent: `sound` does the silencing.
+ * written only into the copy that is sent: `audio` does the silencing.
  */
-export const createMedia = ({ firstPeer, openPeer, sound, isOffered }) => {
+export const createMedia = ({ firstPeer, openPeer, audio, isOffered }) => {
   const events = createEmitter();
   const steps = new PQueue({ concurrency: 1 });
   const stamp = createVersioning();
@@ -53,12 +53,12 @@ export const createMedia = ({ firstPeer, openPeer, sound, isOffered }) => {
   const switchTo = next => {
     const previous = peer;
     peer = next;
-    sound.play(next.remoteTrack());
+    audio.play(next.remoteTrack());
     dropUnlessUsed(previous);
   };
 
   const connect = async next => {
-    await next.send(await sound.microphone());
+    await next.send(await audio.microphone());
     switchTo(next);
   };
 
@@ -78,24 +78,24 @@ export const createMedia = ({ firstPeer, openPeer, sound, isOffered }) => {
   });
 
   const offerAheadOfMicrophone = async () => {
-    const offer = await offerFrom(peer, sound.isHeld());
-    setTimeout(sound.microphone, INVITE_HEAD_START_MS);
+    const offer = await offerFrom(peer, audio.isHeld());
+    setTimeout(audio.microphone, INVITE_HEAD_START_MS);
     if (peer.state() !== 'new' || !hidesAddresses(offer.sdp)) return offer;
-    await sound.microphone();
+    await audio.microphone();
     const next = keep(openPeer());
     await next.offer();
     switchTo(next);
-    return offerFrom(next, sound.isHeld());
+    return offerFrom(next, audio.isHeld());
   };
 
   const answer = async sdp => {
     const source = peer.isStrangerTo(sdp) ? keep(openPeer()) : peer;
     try {
       // First, or some browsers would hide their addresses.
-      await sound.microphone();
+      await audio.microphone();
       const local = await source.answer(sdp);
       await connect(source);
-      isHoldAgreed = sound.isHeld();
+      isHoldAgreed = audio.isHeld();
       readyAnswer = write(local, isHoldAgreed);
       events.emit('heldByRemote', refusesAudio(sdp));
     } finally {
@@ -104,7 +104,7 @@ export const createMedia = ({ firstPeer, openPeer, sound, isOffered }) => {
   };
 
   const close = () => {
-    sound.close();
+    audio.close();
     abort();
     peers.forEach(each => each.close());
     peers.clear();
@@ -121,7 +121,7 @@ export const createMedia = ({ firstPeer, openPeer, sound, isOffered }) => {
       inTurn(() => offerFrom(isFresh ? keep(openPeer()) : peer, isHeld)),
 
     reopenMicrophone: () =>
-      inTurn(async () => peer.send(await sound.microphone())),
+      inTurn(async () => peer.send(await audio.microphone())),
 
     playEarly: sdp =>
       inTurn(async () => {
