@@ -43,7 +43,7 @@ const startLine = async settings => {
     const soon = (handler, event) =>
       Promise.resolve().then(() => socket[handler]?.(event));
     const socket = {
-      close: () => {},
+      close: jest.fn(),
       send: text => {
         const request = parseSip(text);
         const isRegister = request.method === 'REGISTER';
@@ -56,8 +56,7 @@ const startLine = async settings => {
         soon('onmessage', { data: formatSip(response) });
       }
     };
-    world.receive = data => socket.onmessage({ data });
-    world.dropSocket = () => socket.onclose();
+    world.socket = socket;
     if (world.network === 'up') soon('onopen');
     if (world.network === 'refusing') soon('onclose');
     return socket;
@@ -89,7 +88,7 @@ test.each([
 test('tries at once after a loss, then after 5, 15 and 60 s, and starts over', async () => {
   const world = await startLine();
   world.network = 'refusing';
-  world.dropSocket();
+  world.socket.onclose();
   await pass(139);
   expect(world).toMatchObject({ state: 'offline', reason: 'pbx_unreachable' });
   world.network = 'up';
@@ -97,7 +96,7 @@ test('tries at once after a loss, then after 5, 15 and 60 s, and starts over', a
   expect(world.state).toBe('registered');
 
   world.network = 'refusing';
-  world.dropSocket();
+  world.socket.onclose();
   await pass(5);
   expect(world.socketsAt).toEqual([0, 0, 5, 20, 80, 140, 140, 145]);
 });
@@ -197,7 +196,7 @@ test.each([
   async (state, status, registersAt) => {
     const world = await startLine({ status });
     await pass(1);
-    world.receive(PLEASE_REGISTER);
+    world.socket.onmessage({ data: PLEASE_REGISTER });
     await pass(1);
     expect(world).toMatchObject({ state, registersAt, socketsAt: [0] });
   }
@@ -206,9 +205,17 @@ test.each([
 test('does not register again on request once it is leaving', async () => {
   const world = await startLine();
   const closing = world.line.close();
-  world.receive(PLEASE_REGISTER);
+  world.socket.onmessage({ data: PLEASE_REGISTER });
   await Promise.all([closing, pass(1)]);
   expect(world).toMatchObject({ state: 'offline', registersAt: [0, 0] });
+});
+
+test('closes a socket that opens after it was given up', async () => {
+  const { socket } = await startLine({ network: 'silent' });
+  await pass(6);
+  socket.close.mockClear();
+  socket.onopen();
+  expect(socket.close).toHaveBeenCalled();
 });
 
 test('closes on a dead network, and then stays quiet', async () => {

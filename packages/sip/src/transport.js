@@ -85,7 +85,9 @@ export class SocketTransport {
   #close() {
     const socket = this.#socket;
     if (!socket) return;
-    Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
+    // Android ignores the close of a socket that is still connecting.
+    const onopen = () => socket.close();
+    Object.assign(socket, { onopen, onmessage: null, onclose: null });
     socket.close();
     this.#socket = null;
     this.#isOpen = false;
