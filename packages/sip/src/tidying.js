@@ -1,6 +1,7 @@
 import { Grammar } from 'sip.js/lib/grammar/grammar.js';
 
 import { quotableName, readAddress } from './addresses.js';
+import { PLAIN_ADDRESS, PLAIN_VIA } from './plainHeaders.js';
 
 const RULES = {
   from: 'From',
@@ -17,6 +18,7 @@ const CHALLENGE = /^(www|proxy)-authenticate\s*:/i;
 const OTHER_THAN_MD5 = /algorithm\s*=\s*"?SHA/i;
 
 const isUsable = (value, rule) => {
+  if (PLAIN_ADDRESS.test(value)) return true;
   const parsed = Grammar.parse(value, rule);
   try {
     const { uri } = rule === 'Contact' ? parsed[0].parsed : parsed;
@@ -26,6 +28,9 @@ const isUsable = (value, rule) => {
     return false;
   }
 };
+
+const isUsableVia = value =>
+  PLAIN_VIA.test(value) || Grammar.parse(value, 'Via') !== -1;
 
 /** Rewrites an address, giving up as little of it as sip.js allows. */
 const repair = (value, rule) => {
@@ -43,9 +48,9 @@ const repair = (value, rule) => {
 // sip.js reads only the first, and the others must go back as they came.
 const tidyFirstVia = head =>
   head.replace(/^(v(?:ia)?\s*:\s*)([^\r]*)/im, (line, name, value) =>
-    Grammar.parse(value.trim(), 'Via') === -1
-      ? name + value.replace(/\s[\w.-]+/, ` ${NOWHERE}`)
-      : line
+    isUsableVia(value.trim())
+      ? line
+      : name + value.replace(/\s[\w.-]+/, ` ${NOWHERE}`)
   );
 
 const tidyHeader = line => {

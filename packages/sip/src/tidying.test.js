@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { Parser } from 'sip.js/lib/core/messages/parser.js';
 
 import { describeCaller } from './addresses.js';
+import { PLAIN_ADDRESS, PLAIN_VIA } from './plainHeaders.js';
 import { tidyMessage } from './tidying.js';
 
 const SEEDED = { seed: 3261, numRuns: 400 };
@@ -30,6 +31,23 @@ const receive = headers =>
 test('leaves a grammatical message as it is', () => {
   const invite = inviteWith({ From: `"Gʻayrat \\"G\\"" ${GOOD};tag=1;x=y` });
   expect(tidyMessage(invite)).toBe(invite);
+});
+
+test('sip.js reads every value that is let through unparsed', () => {
+  const values = [PLAIN_ADDRESS, PLAIN_VIA].map(it => fc.stringMatching(it));
+  fc.assert(
+    fc.property(...values, (address, Via) => {
+      const names = ['From', 'To', 'Contact', 'Refer-To'];
+      const invite = receive({
+        ...Object.fromEntries(names.map(name => [name, address])),
+        Via
+      });
+      for (const name of names) {
+        expect(String(invite.parseHeader(name).uri)).toMatch(/^sip:/);
+      }
+    }),
+    { ...SEEDED, numRuns: 150 }
+  );
 });
 
 test('finds the name and number however a PBX writes them', () => {

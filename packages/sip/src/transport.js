@@ -1,5 +1,9 @@
 import { createOutbox } from './outbox.js';
 import { tidyMessage } from './tidying.js';
+import { pause } from './waiting.js';
+
+// Parsing a 100 Trying would hold up the challenge that follows it.
+const TRYING_DELAY_MS = 20;
 
 /**
  * sip.js's transport, on a socket that can be given up at once: closing a
@@ -104,6 +108,7 @@ export class SocketTransport {
     ).trimStart();
     if (!text) return;
     this.#outbox.noteReceived(text);
+    if (text.startsWith('SIP/2.0 100 ')) await pause(TRYING_DELAY_MS);
     this.onMessage?.(tidyMessage(text));
   }
 }
