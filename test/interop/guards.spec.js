@@ -7,6 +7,8 @@ import {
 } from './support/rawSip.js';
 
 const CALL = { method: 'INVITE', uri: 'sip:2100@127.0.0.1', sdp: OFFER };
+// With a number in it, because the gateway itself answers a ping without one.
+const PING = { method: 'OPTIONS', uri: CALL.uri };
 
 const registeredClient = async network => {
   const client = await connectRawClient(network);
@@ -17,7 +19,7 @@ const registeredClient = async network => {
 test('the gateway relays to no address but the PBX’s', async ({ network }) => {
   const bystander = await startBystander();
   const client = await registeredClient(network);
-  const uri = `sip:${bystander.address}`;
+  const uri = `sip:2100@${bystander.address}`;
   const own = `<sip:127.0.0.1:${network.ports.apps};transport=ws;lr>`;
 
   client.send(
@@ -34,7 +36,7 @@ test('the gateway relays to no address but the PBX’s', async ({ network }) => 
     { uri, to: `<${uri}>;tag=1`, headers: [`Route: ${own}`] },
     { to: `<${uri}>;tag=1`, headers: [`Route: ${own}, <${uri};lr>`] }
   ]) {
-    expect(await client.ask({ method: 'OPTIONS', ...request })).toBe(200);
+    expect(await client.ask({ ...PING, ...request })).toBe(200);
   }
   expect(bystander.received).toEqual([]);
 });
@@ -49,7 +51,7 @@ test('the gateway ignores SIP from any address but the PBX’s', async ({
   bystander.send(requestText({ ...CALL, uri, via }), network.ports.gateway);
 
   // This reply passes the same socket later.
-  expect(await client.ask({ method: 'OPTIONS' })).toBe(200);
+  expect(await client.ask(PING)).toBe(200);
   expect(bystander.received).toEqual([]);
 });
 

@@ -73,3 +73,18 @@ test('a PBX that keeps falling silent is spared a fourth round', async ({
   }
   expect(await restartPbx(network)).toContain('at their usual time');
 });
+
+test('the gateway answers the apps’ pings only while the PBX answers its own', async ({
+  network
+}) => {
+  const client = await connectRawClient(network);
+  await client.askWithSecret({ method: 'REGISTER' });
+  const ping = () => client.finalReply({ method: 'OPTIONS' });
+  await expect.poll(ping).toContain('200 PBX Is Up');
+
+  let reply;
+  await restartPbx(network, () => {
+    reply = ping();
+  });
+  expect(await reply).toContain('200 OK');
+});

@@ -83,6 +83,7 @@ export const connectRawClient = async ({ ports, certificates }) => {
         if (String(data).startsWith(`${method} `)) return;
       }
     },
+    finalReply,
     /** Gives the status of the final reply. */
     ask: async request => statusOf(await finalReply(request)),
     askWithSecret: async ({ headers = [], ...details }) => {
