@@ -25,6 +25,18 @@ const askForExpiry = seconds => {
   };
 };
 
+const callAndAccept = async (deskPhone, { page, extension }) => {
+  const calledAt = Date.now();
+  deskPhone.dial(extension);
+  const rangAt = await page.waitForFunction(
+    () => document.querySelector('[aria-label="Accept"]') && Date.now(),
+    null,
+    { timeout: 10_000 }
+  );
+  console.log(`Rang ${(await rangAt.jsonValue()) - calledAt} ms after dialing`);
+  await button(page, 'Accept').click();
+};
+
 test('a call wakes the app after the expiry that it asked for', async ({
   network,
   openApp,
@@ -45,15 +57,7 @@ test('a call wakes the app after the expiry that it asked for', async ({
   await expect(status(page, 'Offline')).toBeVisible();
 
   network.link.restore();
-  const calledAt = Date.now();
-  deskPhone.dial(aziz.extension);
-  const rangAt = await page.waitForFunction(
-    () => document.querySelector('[aria-label="Accept"]') && Date.now(),
-    null,
-    { timeout: 10_000 }
-  );
-  console.log(`Rang ${(await rangAt.jsonValue()) - calledAt} ms after dialing`);
-  await button(page, 'Accept').click();
+  await callAndAccept(deskPhone, { page, ...aziz });
   await expectAudioBothWays({ page, ...aziz }, deskPhone);
 });
 
@@ -66,8 +70,7 @@ test('a call wakes an app whose connection is half-open, and leaves one row', as
   const page = await openApp(aziz);
   network.link.freeze();
   network.link.restore();
-  deskPhone.dial(aziz.extension);
-  await button(page, 'Accept').click({ timeout: 10_000 });
+  await callAndAccept(deskPhone, { page, ...aziz });
   await expectAudioBothWays({ page, ...aziz }, deskPhone);
 
   deskPhone.hangUp();
