@@ -70,7 +70,8 @@ for (const way of ['RFC 4733', 'INFO']) {
     const menu = await others.baresip('2100', { answerMode: 'early' });
     const id = await aziz.do('call', '2100');
     await aziz.expectCall(id, { earlyMedia: true });
-    await menu.waitFor(/incoming rtp/);
+    // It plays nothing yet, but says when it begins to hear us.
+    await menu.waitFor(/audio: player started/);
 
     await aziz.do('sendDtmf', id, '12#');
     await expect.poll(menu.keysHeard).toBe('12#');
