@@ -2,8 +2,9 @@ import { SessionState } from 'sip.js/lib/api/session-state.js';
 import { SignalingState } from 'sip.js/lib/core/session/session.js';
 
 import { createCallAudio } from './callAudio.js';
+import { createDialing } from './dialing.js';
 import { createDtmf } from './dtmf.js';
-import { reasonForStatus, wasAnsweredElsewhere } from './endReasons.js';
+import { wasAnsweredElsewhere } from './endReasons.js';
 import { createHolding } from './holding.js';
 import { createMedia } from './media.js';
 import { followParty } from './party.js';
@@ -11,14 +12,6 @@ import { createQualityMeter } from './quality.js';
 import { createRecovery } from './recovery.js';
 import { createReinvite } from './reinvite.js';
 import { refer } from './transfer.js';
-
-const leave = async (session, direction) => {
-  if (session.state === SessionState.Established) return session.bye();
-  // 486 and not 603, so that a desk phone on this extension keeps ringing.
-  return direction === 'in'
-    ? session.reject({ statusCode: 486 })
-    : session.cancel();
-};
 
 /** A switchboard's leg on one sip.js session, which keeps `record` true. */
 export const createCall = ({
@@ -44,10 +37,18 @@ export const createCall = ({
     });
   };
 
+  const leave = async () => {
+    if (session.state === SessionState.Established) return session.bye();
+    // 486 and not 603, so that a desk phone on this extension keeps ringing.
+    return direction === 'in'
+      ? session.reject({ statusCode: 486 })
+      : dialing.cancel();
+  };
+
   const end = endReason => {
     if (record.describe().state === 'ended') return;
     // Refused when the session is over already, which is as good.
-    leave(session, direction).catch(() => {});
+    leave().catch(() => {});
     forget(endReason);
   };
 
@@ -57,7 +58,7 @@ export const createCall = ({
   };
 
   const party = followParty(record);
-  const sound = createCallAudio({
+  const audio = createCallAudio({
     platform,
     onMicrophoneFault: () => end('microphone'),
     // With no other microphone, the fault above ends the call.
@@ -66,12 +67,13 @@ export const createCall = ({
   const media = createMedia({
     firstPeer,
     openPeer,
-    sound,
+    audio,
     isOffered: () =>
       !session.dialog ||
       session.dialog.signalingState === SignalingState.HaveRemoteOffer
   });
-  const parts = { session, record, media, sound, line, end };
+  const parts = { session, record, media, audio, line, end };
+  const dialing = createDialing({ ...parts, party });
   const holding = createHolding({ ...parts, reinvite: createReinvite(parts) });
   const recovery = createRecovery({ ...parts, reconnect: holding.reconnect });
   const meter = createQualityMeter({
@@ -103,24 +105,6 @@ export const createCall = ({
     isNegotiating = state === SessionState.Establishing;
   });
 
-  const onProgress = ({ message }) => {
-    party.noteName(message);
-    record.update({ state: 'ringing' });
-    if (!message.body) return;
-    // Without early media our own ringback plays, and the call goes on.
-    media.playEarly(message.body).then(
-      () => record.update({ state: 'ringing', earlyMedia: true }),
-      () => {}
-    );
-  };
-
-  const requestDelegate = {
-    onProgress,
-    onAccept: ({ message }) => party.noteName(message),
-    onRedirect: () => end('unavailable'),
-    onReject: ({ message }) => end(reasonForStatus(message.statusCode))
-  };
-
   const expectTransfer = isExpected => {
     isTransferExpected = isExpected;
   };
@@ -135,18 +119,20 @@ export const createCall = ({
     expectTransfer,
     hold: holding.hold,
     park: holding.park,
-    tap: sound.tap,
-    sendDtmf: createDtmf(parts),
+    tap: audio.tap,
+    sendDtmf: createDtmf({
+      ...parts,
+      getDialog: () => session.dialog ?? dialing.earlyDialog()
+    }),
     refer: destination => refer({ ...parts, expectTransfer }, destination),
-    dial: () =>
-      session.invite({ requestDelegate }).catch(() => end('media_failed')),
+    dial: dialing.dial,
     answer: async () => {
       holding.pickUp();
       if (session.state !== SessionState.Initial) return;
       await session.accept().catch(() => end('media_failed'));
     },
     mute: muted => {
-      sound.set({ isMuted: muted });
+      audio.set({ isMuted: muted });
       record.update({ muted });
     }
   };

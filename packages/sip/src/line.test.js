@@ -13,6 +13,17 @@ const ACCOUNT = {
   deviceId: 'device'
 };
 
+const PLEASE_REGISTER = [
+  'NOTIFY sip:2040@127.0.0.1 SIP/2.0',
+  'Via: SIP/2.0/WS 127.0.0.1;branch=z9hG4bK1',
+  'From: <sip:2040@127.0.0.1>;tag=1',
+  'To: <sip:2040@127.0.0.1>',
+  'Call-ID: 1',
+  'CSeq: 1 NOTIFY',
+  'Event: jarang-register',
+  '\r\n'
+].join('\r\n');
+
 const pass = seconds => jest.advanceTimersByTimeAsync(seconds * 1000);
 
 /** A line on sockets in memory, with the second of everything that it does. */
@@ -32,12 +43,12 @@ const startLine = async settings => {
     const soon = (handler, event) =>
       Promise.resolve().then(() => socket[handler]?.(event));
     const socket = {
-      close: () => {},
+      close: jest.fn(),
       send: text => {
         const request = parseSip(text);
         const isRegister = request.method === 'REGISTER';
         if (isRegister) world.registersAt.push(Date.now() / 1000);
-        if (world.network !== 'up') return;
+        if (world.network !== 'up' || !request.method) return;
         const status = isRegister ? world.status : 405;
         const response = responseTo(request, status, 'So', [
           ['Expires', world.grant]
@@ -45,7 +56,7 @@ const startLine = async settings => {
         soon('onmessage', { data: formatSip(response) });
       }
     };
-    world.dropSocket = () => socket.onclose();
+    world.socket = socket;
     if (world.network === 'up') soon('onopen');
     if (world.network === 'refusing') soon('onclose');
     return socket;
@@ -77,7 +88,7 @@ test.each([
 test('tries at once after a loss, then after 5, 15 and 60 s, and starts over', async () => {
   const world = await startLine();
   world.network = 'refusing';
-  world.dropSocket();
+  world.socket.onclose();
   await pass(139);
   expect(world).toMatchObject({ state: 'offline', reason: 'pbx_unreachable' });
   world.network = 'up';
@@ -85,7 +96,7 @@ test('tries at once after a loss, then after 5, 15 and 60 s, and starts over', a
   expect(world.state).toBe('registered');
 
   world.network = 'refusing';
-  world.dropSocket();
+  world.socket.onclose();
   await pass(5);
   expect(world.socketsAt).toEqual([0, 0, 5, 20, 80, 140, 140, 145]);
 });
@@ -174,6 +185,37 @@ test('wakes on a new socket, unless a call is using the old one', async () => {
   }
   await pass(0);
   expect(world).toMatchObject({ registersAt: [0, 1, 2], socketsAt: [0, 2] });
+});
+
+test.each([
+  ['registered', 200, [0, 1]],
+  ['offline', 408, [0, 1]],
+  ['failed', 403, [0]]
+])(
+  'when %s, is asked to register, and does unless its secret is wrong',
+  async (state, status, registersAt) => {
+    const world = await startLine({ status });
+    await pass(1);
+    world.socket.onmessage({ data: PLEASE_REGISTER });
+    await pass(1);
+    expect(world).toMatchObject({ state, registersAt, socketsAt: [0] });
+  }
+);
+
+test('does not register again on request once it is leaving', async () => {
+  const world = await startLine();
+  const closing = world.line.close();
+  world.socket.onmessage({ data: PLEASE_REGISTER });
+  await Promise.all([closing, pass(1)]);
+  expect(world).toMatchObject({ state: 'offline', registersAt: [0, 0] });
+});
+
+test('closes a socket that opens after it was given up', async () => {
+  const { socket } = await startLine({ network: 'silent' });
+  await pass(6);
+  socket.close.mockClear();
+  socket.onopen();
+  expect(socket.close).toHaveBeenCalled();
 });
 
 test('closes on a dead network, and then stays quiet', async () => {

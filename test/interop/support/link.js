@@ -36,6 +36,12 @@ export const startLink = async targetPort => {
       state = 'frozen';
       sockets.forEach(socket => socket.unpipe());
     },
+    /** Keeps back what the apps send. Gives the function that lets it pass. */
+    stall: () => {
+      const stalled = [...sockets].filter(it => it.remotePort === targetPort);
+      stalled.forEach(socket => socket.cork());
+      return () => stalled.forEach(socket => socket.uncork());
+    },
     /** New connections work again. */
     restore: () => {
       state = 'up';
