@@ -78,8 +78,6 @@ export const ThemeContext = createContext(themes.light);
 export const useTheme = () => useContext(ThemeContext);
 
 export const useIsWide = () => useWindowDimensions().width >= 768;
-export const useHasLargeText = () =>
-  useWindowDimensions().fontScale > BAR_TEXT_SCALE;
 
 /** Makes a hook that gives `describe(colors)` as styles, built once a theme. */
 export const themedStyles = describe => {

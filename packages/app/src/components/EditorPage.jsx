@@ -9,7 +9,8 @@ import { DiscardGuard } from './DiscardGuard';
 import { TitledPage } from './Headers';
 import { Banner } from './Notices';
 import { Column } from './Panes';
-import { size, space, useHasLargeText } from '../theme';
+import { size, space } from '../theme';
+import { useHasLargeText } from './useHasLargeText';
 
 /**
  * The screen around a Formik `form`, which leaves once `isDone`. Save and the

@@ -16,12 +16,13 @@ import {
   themedStyles,
   useTheme
 } from '../theme';
+import { scaledText } from './textScale';
 
 /** A TextInput in the app's type. Its frame shows the focus. */
 export const BareInput = ({ as: Input = TextInput, style, ...props }) => (
   <Input
     placeholderTextColor={useTheme().colors.inkMuted}
-    style={[useStyles().input, style]}
+    style={scaledText([useStyles().input, style], props)}
     {...props}
   />
 );

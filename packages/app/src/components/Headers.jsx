@@ -29,7 +29,11 @@ export const PillHeader = ({ name, detail, status, statusColor, children }) => {
           >
             {detail}
             {' · '}
-            <Caption role="status" color={statusColor}>
+            <Caption
+              role="status"
+              color={statusColor}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            >
               {status}
             </Caption>
           </Caption>

@@ -8,6 +8,11 @@ export const Ornament = ({ text, ...props }) => (
     <style href="ornament" precedence="default">
       {RULE}
     </style>
-    <Body aria-hidden dataSet={{ ornament: text }} {...props} />
+    <Body
+      aria-hidden
+      allowFontScaling={false}
+      dataSet={{ ornament: text }}
+      {...props}
+    />
   </>
 );

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { Touchable } from './Controls';
 import { Body, Caption } from './Typography';
 import { spokenName } from './spokenName';
-import { size, space, themedStyles, useHasLargeText } from '../theme';
+import { size, space, themedStyles } from '../theme';
+import { useHasLargeText } from './useHasLargeText';
 
 /**
  * `children` stand under the title. `trailing` is part of the row's button,

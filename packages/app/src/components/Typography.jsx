@@ -2,6 +2,7 @@ import Feather from '@expo/vector-icons/Feather';
 import { StyleSheet, Text } from 'react-native';
 
 import { fonts, useTheme } from '../theme';
+import { scaledText } from './textScale';
 
 export const Body = ({
   color = 'ink',
@@ -11,12 +12,15 @@ export const Body = ({
   ...props
 }) => (
   <Text
-    style={[
-      styles.body,
-      { color: useTheme().colors[color], fontFamily: fonts[weight] },
-      centered && styles.centered,
-      style
-    ]}
+    style={scaledText(
+      [
+        styles.body,
+        { color: useTheme().colors[color], fontFamily: fonts[weight] },
+        centered && styles.centered,
+        style
+      ],
+      props
+    )}
     {...props}
   />
 );

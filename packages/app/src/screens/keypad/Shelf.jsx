@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useTextScale } from '../../components/textScale';
 import { size, space } from '../../theme';
 
 const MAX_ROWS = 3;
@@ -10,7 +11,7 @@ const MAX_ROWS = 3;
  * take no room of their own, so the keys stay under the thumb.
  */
 export const Shelf = ({ renderRows, children }) => {
-  const rowHeight = size.row * Math.max(1, useWindowDimensions().fontScale);
+  const rowHeight = size.row * Math.max(1, useTextScale());
   const [height, setHeight] = useState(0);
   return (
     <View
