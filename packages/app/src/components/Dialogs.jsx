@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 
 import { ActionButton, ButtonRow, IconButton } from './Controls';
-import { useIsConcealed } from './Panes';
+import { useIsConcealed } from './Layers';
 import { ListRow } from './Rows';
 import { Body, Glyph, Title } from './Typography';
 import { useReturnedFocus } from './focus';

@@ -5,7 +5,7 @@ import { TextInput, View } from 'react-native';
 import SelectDropdown from 'react-native-select-dropdown';
 
 import { IconButton } from './Controls';
-import { useIsConcealed } from './Panes';
+import { useIsConcealed } from './Layers';
 import { Body, Caption, Glyph } from './Typography';
 import { useMenuFocus } from './focus';
 import {
@@ -48,15 +48,7 @@ const Labelled = ({ label, note, error, style, children }) => {
 };
 
 /** With `limit` it counts the characters, but cuts nothing off. */
-export const Field = ({
-  label,
-  limit,
-  error,
-  trailing,
-  onBlur,
-  style,
-  ...props
-}) => {
+export const Field = ({ label, limit, error, trailing, style, ...props }) => {
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
   return (
@@ -77,10 +69,7 @@ export const Field = ({
           aria-label={label}
           aria-invalid={Boolean(error)}
           onFocus={() => setFocused(true)}
-          onBlur={() => {
-            setFocused(false);
-            onBlur?.();
-          }}
+          onBlur={() => setFocused(false)}
           style={[styles.framedInput, props.multiline && styles.multiline]}
           {...props}
         />

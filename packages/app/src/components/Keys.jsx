@@ -25,7 +25,6 @@ export const DigitKey = ({ digit, letters, onPress, ...props }) => {
     <Touchable
       aria-label={digit}
       onPress={() => onPress?.(digit)}
-
       style={styles.key}
       pressedStyle={styles.keyPressed}
       {...props}

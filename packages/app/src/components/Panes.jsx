@@ -1,15 +1,6 @@
-import { createContext, useContext, useEffect } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { useRememberedFocus } from './focus';
 import { size, space, themedStyles, useIsWide } from '../theme';
 
 /** A whole screen, clear of the system's bars and the keyboard. */
@@ -55,48 +46,6 @@ export const SplitPanes = ({ list, detail }) => {
   );
 };
 
-const ConcealedContext = createContext(false);
-
-/** True under a call, the lock, or a tab that is not the current one. */
-export const useIsConcealed = () => useContext(ConcealedContext);
-
-/**
- * Keeps its children's state while eyes, keys and screen readers lose them.
- * `staysDrawn` leaves them visible to a phone's own transitions.
- */
-export const Concealable = ({ isConcealed, staysDrawn = false, children }) => {
-  const styles = useStyles();
-  return (
-    <ConcealedContext value={useIsConcealed() || isConcealed}>
-      <View
-        aria-hidden={isConcealed}
-        onFocus={useRememberedFocus(isConcealed)}
-        style={[
-          styles.fill,
-          isConcealed && styles.outOfReach,
-          isConcealed && !staysDrawn && styles.undrawn
-        ]}
-      >
-        {children}
-      </View>
-    </ConcealedContext>
-  );
-};
-
-/** Shows `cover`, when there is one, in place of its children. */
-export const Layered = ({ cover, children }) => {
-  const isCovered = Boolean(cover);
-  useEffect(() => {
-    if (isCovered) Keyboard.dismiss();
-  }, [isCovered]);
-  return (
-    <View style={useStyles().fill}>
-      <Concealable isConcealed={isCovered}>{children}</Concealable>
-      {isCovered && <View style={StyleSheet.absoluteFill}>{cover}</View>}
-    </View>
-  );
-};
-
 const useStyles = themedStyles(colors => ({
   fill: { flex: 1 },
   page: { flex: 1, backgroundColor: colors.page },
@@ -115,10 +64,5 @@ const useStyles = themedStyles(colors => ({
     width: 380,
     borderRightWidth: 1,
     borderColor: colors.divider
-  },
-  outOfReach: Platform.select({
-    web: { visibility: 'hidden' },
-    default: { pointerEvents: 'none' }
-  }),
-  undrawn: { opacity: 0 }
+  }
 }));

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Controls';
 import { TitleHeader } from './Headers';
-import { useIsConcealed } from './Panes';
+import { useIsConcealed } from './Layers';
 import { useHeldFocus, useReturnedFocus } from './focus';
 import { useBackKey } from './useBackKey';
 import { size, themedStyles } from '../theme';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useIsConcealed } from './Panes';
+import { useIsConcealed } from './Layers';
 import { onBackKey } from './backKey';
 
 /** Calls `onBack` on Android's back button, or Escape in a browser. */

@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/shallow';
 
-import { Layered } from '../components/Panes';
+import { Layered } from '../components/Layers';
 import { arrangeCalls } from '../rules/callScreen';
 import { InCallScreen, IncomingCallScreen } from '../screens';
 import { ReturnBar } from '../screens/calls/ReturnBar';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { CallLayer } from './CallLayer';
 import { Stack } from './Stack';
-import { Layered } from '../components/Panes';
+import { Layered } from '../components/Layers';
 import { PinLockScreen, PinSetupScreen } from '../screens';
 import { useAccess } from '../store/access';
 import { useLock } from '../store/lock';

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { Concealable } from '../components/Panes';
+import { Concealable } from '../components/Layers';
 
 const WhileFocused = ({ children }) => (
   <Concealable isConcealed={!useIsFocused()} staysDrawn>

@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { CategoryTabs } from './messages/CategoryTabs';
 import { OfflineBanner } from './messages/PageStates';
-import { Thread, useThreadWith } from './messages/Thread';
+import { Thread } from './messages/Thread';
 import { ThreadList } from './messages/ThreadList';
+import { useThreadWith } from './messages/useThreadWith';
 import { AddButton, IconButton } from '../components/Controls';
 import { Dialog, MenuRows } from '../components/Dialogs';
 import { KeyboardClearPane } from '../components/KeyboardClearPane';

@@ -1,4 +1,5 @@
-import { Thread, useThreadWith } from './messages/Thread';
+import { Thread } from './messages/Thread';
+import { useThreadWith } from './messages/useThreadWith';
 import { Page } from '../components/Panes';
 
 export const ThreadScreen = ({ navigation, route }) => (

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { PhoneKeys } from '../../components/Keys';
-import { useIsConcealed } from '../../components/Panes';
+import { useIsConcealed } from '../../components/Layers';
 import { Body } from '../../components/Typography';
 import { useCalls } from '../../store/calls';
 import { BAR_TEXT_SCALE, space, themedStyles } from '../../theme';

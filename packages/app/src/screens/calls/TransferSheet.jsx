@@ -8,6 +8,7 @@ import { ActionButton } from '../../components/Controls';
 import { Sheet } from '../../components/Sheets';
 import { Caption } from '../../components/Typography';
 import { isSteady } from '../../rules/callScreen';
+import { numbersOfEmployee } from '../../rules/callerName';
 import { useCalls } from '../../store/calls';
 import { space } from '../../theme';
 import { EmployeePicker } from '../directory/EmployeePicker';
@@ -62,7 +63,7 @@ export const TransferSheet = ({ call, other, onClose }) => {
       </View>
       <EmployeePicker
         inSheet
-        onPick={({ extension, phones }) => pick(extension || phones[0] || '')}
+        onPick={employee => pick(numbersOfEmployee(employee)[0] ?? '')}
         onPickNumber={pick}
       />
     </Sheet>

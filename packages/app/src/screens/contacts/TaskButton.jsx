@@ -8,7 +8,7 @@ import { refusalKeys } from '../../rules/refusalKeys';
 import { space } from '../../theme';
 
 /** Runs `task`, and shows its failure in place: a dialog would hide a toast. */
-export const TaskButton = ({ task, style, ...props }) => {
+export const TaskButton = ({ task, ...props }) => {
   const { t } = useTranslation();
   const [{ isBusy, failure }, setProgress] = useState({});
   const run = () => {
@@ -19,7 +19,7 @@ export const TaskButton = ({ task, style, ...props }) => {
     );
   };
   return (
-    <View style={[{ gap: space.near }, style]}>
+    <View style={{ gap: space.near }}>
       <ActionButton kind="outlined" busy={isBusy} onPress={run} {...props} />
       {failure && <Banner tone="negative" text={t(failure)} />}
     </View>

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEmployee } from './useEmployee';
-import { useIsConcealed } from '../../components/Panes';
+import { useIsConcealed } from '../../components/Layers';
 import { Portrait } from '../../components/Portraits';
 import { usePresence } from '../../store/presence';
 

@@ -2,7 +2,7 @@ import { stripNumber } from '@jarang/shared/numbers.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { onLooseKeys } from './looseKeys';
-import { useIsConcealed } from '../../components/Panes';
+import { useIsConcealed } from '../../components/Layers';
 
 /** The Keypad's number, which a link or a computer's keyboard may also fill. */
 export const useTypedNumber = ({ navigation, route, onEnter }) => {

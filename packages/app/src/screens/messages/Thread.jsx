@@ -1,4 +1,3 @@
-import { threadIdOf } from '@jarang/shared/messages.js';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,26 +7,12 @@ import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { FirstPageState, OfflineBanner } from './PageStates';
 import { ThreadHeader } from './ThreadHeader';
-import { useOwnId } from './names';
 import { useOnDemand } from './useOnDemand';
 import { EmptyState } from '../../components/Notices';
 import { isNewThread } from '../../rules/mailbox';
 import { messageRows } from '../../rules/messageRows';
 import { useMailbox } from '../../store/mailbox';
 import { useOutbox } from '../../store/outbox';
-
-/** The thread with these people, as `{ id, recipientIds }`. They may include the user. */
-export const useThreadWith = personIds => {
-  const ownId = useOwnId();
-  return useMemo(
-    () =>
-      personIds && {
-        id: threadIdOf([ownId, ...personIds]),
-        recipientIds: personIds.filter(id => id !== ownId)
-      },
-    [personIds, ownId]
-  );
-};
 
 const Conversation = ({ id, isGroup }) => {
   const { t } = useTranslation();

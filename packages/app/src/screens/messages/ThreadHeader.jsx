@@ -10,6 +10,7 @@ import { Dialog } from '../../components/Dialogs';
 import { BackButton } from '../../components/Headers';
 import { Body, Caption } from '../../components/Typography';
 import { spokenName } from '../../components/spokenName';
+import { numbersOfEmployee } from '../../rules/callerName';
 import { useCalls } from '../../store/calls';
 import { BAR_TEXT_SCALE, size, space, themedStyles } from '../../theme';
 import { usePresenceWord } from '../directory/PresencePortrait';
@@ -36,7 +37,7 @@ export const ThreadHeader = ({ recipientIds, onBack }) => {
   const dial = useCalls(state => state.dial);
   const colleagueId = recipientIds.length === 1 ? recipientIds[0] : undefined;
   const colleague = useEmployee(colleagueId);
-  const number = colleague?.extension || colleague?.phones[0];
+  const number = colleague && numbersOfEmployee(colleague)[0];
   const presence = usePresenceWord(colleagueId);
   const title = useThreadTitle(recipientIds);
   const headCount = t('messages.participants', {

@@ -75,7 +75,6 @@ export const ThreadList = ({ categoryId, selectedId, onOpen }) => {
       items={rows}
       Row={ThreadRow}
       rowProps={{ selectedId, onOpen }}
-
       onEndReached={earlier.load}
       ListFooterComponent={<NextPageState {...earlier} />}
       empty={

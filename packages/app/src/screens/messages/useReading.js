@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
-import { useIsConcealed } from '../../components/Panes';
+import { useIsConcealed } from '../../components/Layers';
 import { unreadCountOf } from '../../rules/mailbox';
 import { useMailbox } from '../../store/mailbox';
 import { useRuntime } from '../../storeHooks';

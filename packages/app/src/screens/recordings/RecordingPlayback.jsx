@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/Controls';
-import { useIsConcealed } from '../../components/Panes';
+import { useIsConcealed } from '../../components/Layers';
 import { SeekBar } from '../../components/SeekBar';
 import { Caption } from '../../components/Typography';
 import { formatDuration } from '../../rules/times';

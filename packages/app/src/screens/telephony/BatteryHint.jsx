@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Notices';
 import { useBattery } from '../../store/battery';
 
-export const BatteryHint = ({ style }) => {
+export const BatteryHint = () => {
   const { t } = useTranslation();
   const isRestricted = useBattery(state => state.isRestricted);
   const openSettings = useBattery(state => state.openSettings);
@@ -14,7 +14,6 @@ export const BatteryHint = ({ style }) => {
       icon="battery"
       text={t('telephony.batteryHint')}
       action={{ label: t('common.openSystemSettings'), onPress: openSettings }}
-      style={style}
     />
   );
 };

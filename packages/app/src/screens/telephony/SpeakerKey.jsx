@@ -33,7 +33,7 @@ const RouteDialog = ({ routes, currentId, onSelect, onClose }) => {
 };
 
 /** Turns the loudspeaker on and off or, if there is more to choose, asks. */
-export const SpeakerKey = props => {
+export const SpeakerKey = () => {
   const { t } = useTranslation();
   const routes = useAudioRoute(state => state.routes);
   const currentId = useAudioRoute(state => state.currentId);
@@ -53,7 +53,6 @@ export const SpeakerKey = props => {
         isOn={kind === 'speaker'}
         disabled={routes.length === 0}
         onPress={isToggle ? toggle : () => setIsChoosing(true)}
-        {...props}
       />
       {isChoosing && (
         <RouteDialog
