@@ -8,6 +8,7 @@ import { ListRow } from './Rows';
 import { Body, Glyph, Title } from './Typography';
 import { useReturnedFocus } from './focus';
 import { size, space, themedStyles } from '../theme';
+import { useBrowserBack } from './goingBack';
 
 /**
  * Shown while mounted. With `closeLabel` it ends in a button that closes it.
@@ -16,6 +17,7 @@ import { size, space, themedStyles } from '../theme';
 export const Dialog = ({ title, closeLabel, onClose, children }) => {
   const styles = useStyles();
   useReturnedFocus();
+  useBrowserBack(onClose);
   if (useIsConcealed()) return null;
   return (
     <Modal

@@ -1,5 +1,5 @@
 import { useField } from 'formik';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import SelectDropdown from 'react-native-select-dropdown';
@@ -16,6 +16,7 @@ import {
   themedStyles,
   useTheme
 } from '../theme';
+import { useBrowserBack } from './goingBack';
 import { scaledText } from './textScale';
 
 /** A TextInput in the app's type. Its frame shows the focus. */
@@ -150,21 +151,27 @@ export const SearchField = ({
   );
 };
 
-const ChosenOption = ({ menuName, label }) => (
-  <Body ref={useMenuFocus(menuName)} color="accent" weight="medium">
-    {label}
-  </Body>
-);
+/** Mounted for as long as the menu is open. */
+const ChosenOption = ({ menuName, label, onClose }) => {
+  useBrowserBack(onClose);
+  return (
+    <Body ref={useMenuFocus(menuName)} color="accent" weight="medium">
+      {label}
+    </Body>
+  );
+};
 
 /** One of a few `{ value, label }` options, in a drop-down. */
 export const Dropdown = ({ label, options, value, onChange, style }) => {
   const styles = useStyles();
+  const menu = useRef(null);
   const chosen = options.find(option => option.value === value);
   return (
     <Labelled label={label} style={style}>
       <SelectDropdown
         // Its menu is a Modal, which would stay over a call or the lock.
         key={useIsConcealed()}
+        ref={menu}
         disableAutoScroll
         statusBarTranslucent
         data={options}
@@ -185,8 +192,12 @@ export const Dropdown = ({ label, options, value, onChange, style }) => {
         )}
         renderItem={option => (
           <View role="button" aria-label={option.label} style={styles.menuItem}>
-            {option === chosen ? (
-              <ChosenOption menuName={label} {...option} />
+            {option.value === value ? (
+              <ChosenOption
+                menuName={label}
+                label={option.label}
+                onClose={() => menu.current.closeDropdown()}
+              />
             ) : (
               <Body>{option.label}</Body>
             )}

@@ -6,6 +6,7 @@ import { Page } from './Panes';
 import { Portrait } from './Portraits';
 import { Body, Caption, Title } from './Typography';
 import { BAR_TEXT_SCALE, size, space, themedStyles } from '../theme';
+import { useBrowserBack } from './goingBack';
 
 export const PillHeader = ({ name, detail, status, statusColor, children }) => {
   const styles = useStyles();
@@ -44,8 +45,10 @@ export const PillHeader = ({ name, detail, status, statusColor, children }) => {
   );
 };
 
+/** A browser's own Back presses it too. */
 export const BackButton = ({ onPress }) => {
   const { t } = useTranslation();
+  useBrowserBack(onPress);
   return (
     <IconButton icon="arrow-left" label={t('common.back')} onPress={onPress} />
   );

@@ -8,7 +8,7 @@ import { IconButton } from './Controls';
 import { TitleHeader } from './Headers';
 import { useIsConcealed } from './Layers';
 import { useHeldFocus, useReturnedFocus } from './focus';
-import { useBackKey } from './useBackKey';
+import { useBackKey } from './goingBack';
 import { size, themedStyles } from '../theme';
 
 /**

@@ -5,6 +5,7 @@ import { AccountHeader } from './AccountHeader';
 import { screenLayout } from './screenLayout';
 import { Page } from '../components/Panes';
 import { TabBar } from '../components/TabBar';
+import { useBrowserBack } from '../components/goingBack';
 import {
   ContactsScreen,
   DirectoryScreen,
@@ -29,6 +30,7 @@ const AppTabBar = ({ state, navigation }) => {
   const { t } = useTranslation();
   const count = useUnreadCount();
   const unread = { count, countLabel: t('common.unread', { count }) };
+  useBrowserBack(state.index > 0 && navigation.goBack);
   return (
     <TabBar
       tabs={TABS.map(({ name, icon }) => ({

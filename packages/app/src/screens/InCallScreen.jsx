@@ -12,7 +12,7 @@ import { TransferSheet } from './calls/TransferSheet';
 import { ActionButton, IconButton } from '../components/Controls';
 import { HandsetKey } from '../components/Keys';
 import { Column, Page } from '../components/Panes';
-import { useBackKey } from '../components/useBackKey';
+import { useBackKey } from '../components/goingBack';
 import { useCalls } from '../store/calls';
 import { useLock } from '../store/lock';
 import { BAR_TEXT_SCALE, size, space } from '../theme';
@@ -37,7 +37,7 @@ export const InCallScreen = ({ call, other }) => {
   const closePanel = () => setPanel(null);
   // The PIN lock lies under this screen.
   const behindPin = action => (isLocked ? leave : action);
-  useBackKey(panel ? closePanel : leave);
+  useBackKey(leave);
 
   return (
     <Page avoidsKeyboard={false}>
@@ -60,7 +60,7 @@ export const InCallScreen = ({ call, other }) => {
           </CallParty>
         </View>
         {showsKeypad ? (
-          <ToneKeypad call={call} />
+          <ToneKeypad call={call} onClose={closePanel} />
         ) : (
           <CallControls
             call={call}

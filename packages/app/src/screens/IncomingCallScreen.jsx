@@ -9,7 +9,7 @@ import { IconButton } from '../components/Controls';
 import { HandsetKey } from '../components/Keys';
 import { Column, Page } from '../components/Panes';
 import { Body, Caption } from '../components/Typography';
-import { useBackKey } from '../components/useBackKey';
+import { useBackKey } from '../components/goingBack';
 import { useCalls } from '../store/calls';
 
 /** `current` is the call that the user is in already, if any. */

@@ -6,7 +6,7 @@ import { EnterPin } from './pin/EnterPin';
 import { SignOutDialog } from './settings/SignOutDialog';
 import { ActionButton } from '../components/Controls';
 import { Page } from '../components/Panes';
-import { useBackKey } from '../components/useBackKey';
+import { useBackKey } from '../components/goingBack';
 
 export const PinLockScreen = () => {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { PhoneKeys } from '../../components/Keys';
 import { useIsConcealed } from '../../components/Layers';
 import { Body } from '../../components/Typography';
+import { useBackKey } from '../../components/goingBack';
 import { useCalls } from '../../store/calls';
 import { BAR_TEXT_SCALE, space, themedStyles } from '../../theme';
 import { onLooseKeys } from '../keypad/looseKeys';
@@ -11,7 +12,7 @@ import { onLooseKeys } from '../keypad/looseKeys';
 const SHOWN_TONES = 16;
 
 /** Sends keys down the call, for menus and conference codes. */
-export const ToneKeypad = ({ call }) => {
+export const ToneKeypad = ({ call, onClose }) => {
   const styles = useStyles();
   const sendDtmf = useCalls(state => state.sendDtmf);
   const [sent, setSent] = useState('');
@@ -24,6 +25,7 @@ export const ToneKeypad = ({ call }) => {
     },
     [call.id, sendDtmf]
   );
+  useBackKey(onClose);
   useEffect(() => {
     if (!isConcealed) return onLooseKeys({ onText: send });
   }, [isConcealed, send]);

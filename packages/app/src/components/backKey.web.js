@@ -1,5 +1,0 @@
-export const onBackKey = listener => {
-  const onKey = ({ key }) => key === 'Escape' && listener();
-  document.addEventListener('keyup', onKey);
-  return () => document.removeEventListener('keyup', onKey);
-};
