@@ -4,6 +4,7 @@ import { Touchable } from './Controls';
 import { Body, Caption } from './Typography';
 import { spokenName } from './spokenName';
 import { size, space, themedStyles } from '../theme';
+import { useDayNames } from './useDayNames';
 import { useHasLargeText } from './useHasLargeText';
 
 /**
@@ -55,6 +56,10 @@ export const SectionHeading = ({ style, children }) => (
   <Caption role="heading" weight="medium" style={[useStyles().heading, style]}>
     {children}
   </Caption>
+);
+
+export const DayHeading = ({ day }) => (
+  <SectionHeading>{useDayNames().dayOf(day)}</SectionHeading>
 );
 
 const useStyles = themedStyles(colors => ({

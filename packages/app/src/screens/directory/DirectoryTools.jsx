@@ -7,7 +7,8 @@ import { useManualRefresh } from './useManualRefresh';
 import { Chip } from '../../components/Choices';
 import { IconButton } from '../../components/Controls';
 import { Caption } from '../../components/Typography';
-import { formatClock, formatDay } from '../../rules/times';
+import { useDayNames } from '../../components/useDayNames';
+import { formatClock } from '../../rules/times';
 import { useDirectory } from '../../store/directory';
 import { size, space, useTheme } from '../../theme';
 
@@ -37,13 +38,14 @@ const RefreshButton = () => {
 };
 
 const LastUpdated = () => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { dayOf } = useDayNames();
   const updatedAt = useDirectory(state => state.updatedAt);
   return (
     <Caption style={styles.updated}>
       {updatedAt
         ? t('directory.lastUpdated', {
-            day: formatDay(updatedAt, i18n),
+            day: dayOf(updatedAt),
             time: formatClock(updatedAt)
           })
         : t('directory.partial')}

@@ -8,7 +8,7 @@ import { ActionButton } from '../../components/Controls';
 import { EmptyState } from '../../components/Notices';
 import { Column } from '../../components/Panes';
 import { Caption } from '../../components/Typography';
-import { formatDay } from '../../rules/times';
+import { useDayNames } from '../../components/useDayNames';
 import { useCalls } from '../../store/calls';
 import { useHistory } from '../../store/history';
 import { space } from '../../theme';
@@ -32,7 +32,8 @@ const SaveContactButton = ({ record }) => {
 };
 
 export const CallDetails = ({ id, onDeleted }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { dayOf } = useDayNames();
   const dial = useCalls(state => state.dial);
   const remove = useHistory(state => state.remove);
   const record = useHistory(state => state.records.find(row => row.id === id));
@@ -43,7 +44,7 @@ export const CallDetails = ({ id, onDeleted }) => {
     <Column>
       <CallParty call={record}>
         <Caption centered>
-          {[direction, formatDay(record.startedAt, i18n)].join(' · ')}
+          {[direction, dayOf(record.startedAt)].join(' · ')}
         </Caption>
         <CallFacts record={record} />
       </CallParty>

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { CallFacts, callFacts } from './CallFacts';
 import { IconButton } from '../../components/Controls';
 import { Portrait } from '../../components/Portraits';
-import { ListRow, SectionHeading } from '../../components/Rows';
+import { DayHeading, ListRow } from '../../components/Rows';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { Glyph } from '../../components/Typography';
 import { spokenName } from '../../components/spokenName';
-import { formatDay } from '../../rules/times';
 import { useCalls } from '../../store/calls';
 import { useCaller } from '../calls/useCaller';
 
@@ -59,8 +58,10 @@ const CallRow = ({ record, selectedId, onOpen, onDelete }) => {
   );
 };
 
-export const HistoryRow = memo(({ item, ...props }) => {
-  const { i18n } = useTranslation();
-  if (!item.day) return <CallRow record={item} {...props} />;
-  return <SectionHeading>{formatDay(item.day, i18n)}</SectionHeading>;
-});
+export const HistoryRow = memo(({ item, ...props }) =>
+  item.day ? (
+    <DayHeading day={item.day} />
+  ) : (
+    <CallRow record={item} {...props} />
+  )
+);

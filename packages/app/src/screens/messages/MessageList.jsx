@@ -10,7 +10,7 @@ import { useReading } from './useReading';
 import { IconButton } from '../../components/Controls';
 import { RowList } from '../../components/RowList';
 import { Caption } from '../../components/Typography';
-import { formatDay } from '../../rules/times';
+import { useDayNames } from '../../components/useDayNames';
 import { size, space, themedStyles } from '../../theme';
 
 // As a share of the list's height.
@@ -29,13 +29,14 @@ const isNearTheEnd = ({ contentOffset, contentSize, layoutMeasurement }) =>
 // Headings are part of a message's row: the list keeps its place by the first
 // row in view, and a heading of its own would go when an earlier page came.
 const MessageRow = memo(({ item, isGroup, firstUnreadId, onOpenMenu }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { dayOf } = useDayNames();
   const styles = useStyles();
   return (
     <View style={[styles.row, item.startsRun && styles.firstOfRun]}>
       {item.day && (
         <Caption role="heading" centered weight="medium" style={styles.day}>
-          {formatDay(item.day, i18n)}
+          {dayOf(item.day)}
         </Caption>
       )}
       {item.id === firstUnreadId && (

@@ -9,7 +9,8 @@ import { CountBadge } from '../../components/Notices';
 import { ListRow } from '../../components/Rows';
 import { Caption } from '../../components/Typography';
 import { spokenName } from '../../components/spokenName';
-import { formatListTime, markOf } from '../../rules/messageRows';
+import { useDayNames } from '../../components/useDayNames';
+import { markOf } from '../../rules/messageRows';
 import { useDrafts } from '../../store/drafts';
 import { BAR_TEXT_SCALE, space } from '../../theme';
 
@@ -28,14 +29,15 @@ const usePreview = ({ id, recipientIds, message }) => {
 };
 
 export const ThreadRow = memo(({ item, selectedId, onOpen }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { listTimeOf } = useDayNames();
 
   const { id, recipientIds, message, unreadCount } = item;
   const title = useThreadTitle(recipientIds);
   const { lead, text, isDraft } = usePreview(item);
   const prefix = lead ? `${lead}: ` : '';
   const mark = useOwnId() === message?.senderId && markOf(message);
-  const time = message && formatListTime(message.sentAt, i18n);
+  const time = message && listTimeOf(message.sentAt);
   const isUnread = unreadCount > 0;
   const name = spokenName(
     title,

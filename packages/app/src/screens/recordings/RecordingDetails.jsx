@@ -5,11 +5,13 @@ import { RecordingPlayback } from './RecordingPlayback';
 import { EmptyState } from '../../components/Notices';
 import { Column } from '../../components/Panes';
 import { Caption } from '../../components/Typography';
-import { formatClock, formatDay } from '../../rules/times';
+import { useDayNames } from '../../components/useDayNames';
+import { formatClock } from '../../rules/times';
 import { CallParty } from '../calls/CallParty';
 
 export const RecordingDetails = ({ recording }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { dayOf } = useDayNames();
   if (!recording) {
     return <EmptyState icon="play-circle" title={t('recordings.choose')} />;
   }
@@ -18,7 +20,7 @@ export const RecordingDetails = ({ recording }) => {
     <Column>
       <CallParty call={recording}>
         <Caption centered>
-          {[formatDay(createdAt, i18n), formatClock(createdAt)].join(' · ')}
+          {[dayOf(createdAt), formatClock(createdAt)].join(' · ')}
         </Caption>
       </CallParty>
       <RecordingPlayback recording={recording} />

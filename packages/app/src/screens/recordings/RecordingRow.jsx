@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DeleteRecordingButton } from './DeleteRecordingButton';
 import { PlaybackPosition, PlayButton } from './RecordingPlayback';
 import { Portrait } from '../../components/Portraits';
-import { ListRow, SectionHeading } from '../../components/Rows';
+import { DayHeading, ListRow } from '../../components/Rows';
 import { spokenName } from '../../components/spokenName';
-import { formatClock, formatDay, formatDuration } from '../../rules/times';
+import { formatClock, formatDuration } from '../../rules/times';
 import { space, themedStyles, useIsWide } from '../../theme';
 import { useCaller } from '../calls/useCaller';
 
@@ -42,11 +41,12 @@ const FoldingRow = ({ recording, selectedId, onSelect }) => {
   );
 };
 
-export const RecordingRow = ({ item, ...props }) => {
-  const { i18n } = useTranslation();
-  if (!item.day) return <FoldingRow recording={item} {...props} />;
-  return <SectionHeading>{formatDay(item.day, i18n)}</SectionHeading>;
-};
+export const RecordingRow = ({ item, ...props }) =>
+  item.day ? (
+    <DayHeading day={item.day} />
+  ) : (
+    <FoldingRow recording={item} {...props} />
+  );
 
 const useStyles = themedStyles(colors => ({
   fold: {
