@@ -63,8 +63,11 @@ test('signs in, calls, transfers and messages by keyboard alone', async ({
     [null, dilnoza, olga].map(user => openApp(user))
   );
   await expectToLendFocus(button(page, 'Language: English'));
-  await typeByKeys(field(page, 'Username or extension'), aziz.username);
-  await typeByKeys(field(page, 'Password'), `${aziz.password}\n`);
+  await typeByKeys(field(page, 'Username or extension'), `${aziz.username}\n`);
+  await expect(field(page, 'Password')).toBeFocused();
+  await page.keyboard.type(`${aziz.password}\n`);
+  await typeByKeys(button(page, 'Skip'), '12');
+  await expect(field(page, 'PIN')).toHaveValue('12');
   await pressByKeys(button(page, 'Skip'));
   await expect(status(page, 'Registered')).toBeVisible();
 
@@ -72,6 +75,7 @@ test('signs in, calls, transfers and messages by keyboard alone', async ({
   await pressByKeys(button(callee, 'Accept'));
   await expectToLendFocus(button(page, 'Transfer'));
   await page.keyboard.press('Enter');
+  await expect(field(page, 'Search')).toBeFocused();
   await pressByKeys(personRow(page, olga.fullName));
   await pressByKeys(button(third, 'Accept'), 'Space');
   await expect(alert(page, 'The call was transferred')).toBeVisible();
@@ -83,7 +87,8 @@ test('signs in, calls, transfers and messages by keyboard alone', async ({
     'Space'
   );
   await pressByKeys(button(page, 'Write'));
-  await typeByKeys(field(page, 'Message'), 'Salom\n');
+  await expect(field(page, 'Message')).toBeFocused();
+  await page.keyboard.type('Salom\n');
   await expectToLendFocus(bubble(page, 'You, Salom', 'Sent'));
   await pressByKeys(button(page, 'Back'));
   await expect(button(page, 'New message')).toBeFocused();

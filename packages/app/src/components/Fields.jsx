@@ -48,8 +48,19 @@ const Labelled = ({ label, note, error, style, children }) => {
   );
 };
 
-/** With `limit` it counts the characters, but cuts nothing off. */
-export const Field = ({ label, limit, error, trailing, style, ...props }) => {
+/**
+ * With `limit` it counts the characters, but cuts nothing off. Enter leads to
+ * the field whose ref is `next`.
+ */
+export const Field = ({
+  label,
+  limit,
+  error,
+  trailing,
+  next,
+  style,
+  ...props
+}) => {
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
   return (
@@ -72,6 +83,9 @@ export const Field = ({ label, limit, error, trailing, style, ...props }) => {
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={[styles.framedInput, props.multiline && styles.multiline]}
+          enterKeyHint={next && 'next'}
+          submitBehavior={next && 'submit'}
+          onSubmitEditing={next && (() => next.current.focus())}
           {...props}
         />
         {trailing}

@@ -1,4 +1,5 @@
 // On a phone the system moves the focus and presses what has it.
+export const hasRealKeys = () => false;
 export const useHeldFocus = () => undefined;
 export const useReturnedFocus = () => {};
 export const useRememberedFocus = () => undefined;

@@ -6,12 +6,16 @@ const ARROW_STEPS = { ArrowDown: 1, ArrowUp: -1 };
 
 const refocus = element => element?.focus({ preventScroll: true });
 
+/** Whether a field can take the focus without a keyboard covering the screen. */
+export const hasRealKeys = () => !matchMedia('(pointer: coarse)').matches;
+
 /** Gives the ref for a view that takes the focus and keeps it. */
 export const useHeldFocus = () => {
   const [view, setView] = useState(null);
   useEffect(() => {
     if (!view) return;
     const trap = createFocusTrap(view, {
+      initialFocus: (hasRealKeys() && view.querySelector('input')) || undefined,
       fallbackFocus: view,
       preventScroll: true,
       allowOutsideClick: true,

@@ -1,13 +1,12 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { PhoneKeys } from '../../components/Keys';
-import { useIsConcealed } from '../../components/Layers';
 import { Body } from '../../components/Typography';
 import { useBackKey } from '../../components/goingBack';
+import { useLooseKeys } from '../../components/useLooseKeys';
 import { useCalls } from '../../store/calls';
 import { BAR_TEXT_SCALE, space, themedStyles } from '../../theme';
-import { onLooseKeys } from '../keypad/looseKeys';
 
 const SHOWN_TONES = 16;
 
@@ -16,19 +15,13 @@ export const ToneKeypad = ({ call, onClose }) => {
   const styles = useStyles();
   const sendDtmf = useCalls(state => state.sendDtmf);
   const [sent, setSent] = useState('');
-  const isConcealed = useIsConcealed();
-  const send = useCallback(
-    text => {
-      const tones = text.replace(/[^\d*#]/g, '');
-      sendDtmf(call.id, tones);
-      setSent(earlier => (earlier + tones).slice(-SHOWN_TONES));
-    },
-    [call.id, sendDtmf]
-  );
+  const send = text => {
+    const tones = text.replace(/[^\d*#]/g, '');
+    sendDtmf(call.id, tones);
+    setSent(earlier => (earlier + tones).slice(-SHOWN_TONES));
+  };
   useBackKey(onClose);
-  useEffect(() => {
-    if (!isConcealed) return onLooseKeys({ onText: send });
-  }, [isConcealed, send]);
+  useLooseKeys({ onText: send });
 
   return (
     <View style={styles.keypad}>

@@ -52,7 +52,6 @@ const Choices = ({ field, filters, onChoose }) => {
     return search && (query ? search(query) : [any, ...search('')]);
   }, [search, query, field, t]);
 
-  if (!items) return <LoadingState />;
   return (
     <>
       <SearchField
@@ -64,15 +63,19 @@ const Choices = ({ field, filters, onChoose }) => {
       <RowList
         inSheet
         subject={query}
-        items={items}
+        items={items ?? []}
         Row={ChoiceRow}
         rowProps={{ chosen: filters[field], onChoose }}
         empty={
-          <EmptyState
-            icon="search"
-            title={t('directory.noChoice')}
-            hint={t('directory.noChoiceHint')}
-          />
+          items ? (
+            <EmptyState
+              icon="search"
+              title={t('directory.noChoice')}
+              hint={t('directory.noChoiceHint')}
+            />
+          ) : (
+            <LoadingState />
+          )
         }
       />
     </>

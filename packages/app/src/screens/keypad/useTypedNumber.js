@@ -1,14 +1,11 @@
 import { stripNumber } from '@jarang/shared/numbers.js';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { onLooseKeys } from './looseKeys';
-import { useIsConcealed } from '../../components/Layers';
+import { useLooseKeys } from '../../components/useLooseKeys';
 
 /** The Keypad's number, which a link or a computer's keyboard may also fill. */
 export const useTypedNumber = ({ navigation, route, onEnter }) => {
   const [number, setNumber] = useState('');
-  const isConcealed = useIsConcealed();
-  const enter = useEffectEvent(onEnter);
   const [edits] = useState({
     replace: text => setNumber(stripNumber(text)),
     append: text => setNumber(typed => typed + stripNumber(text)),
@@ -23,14 +20,7 @@ export const useTypedNumber = ({ navigation, route, onEnter }) => {
     navigation.setParams({ number: undefined });
   }, [linked, edits, navigation]);
 
-  useEffect(() => {
-    if (isConcealed) return;
-    return onLooseKeys({
-      onText: edits.append,
-      onErase: edits.erase,
-      onEnter: () => enter()
-    });
-  }, [isConcealed, edits]);
+  useLooseKeys({ onText: edits.append, onErase: edits.erase, onEnter });
 
   return { number, ...edits };
 };

@@ -69,7 +69,7 @@ export const Thread = ({ thread, onBack }) => (
         isGroup={thread.recipientIds.length > 1}
       />
     </View>
-    <Composer thread={thread} />
+    <Composer key={thread.id} thread={thread} />
   </>
 );
 

@@ -7,6 +7,7 @@ import { BareInput } from '../../components/Fields';
 import { DigitKey, KeyGrid } from '../../components/Keys';
 import { Column } from '../../components/Panes';
 import { Body, Glyph, Title } from '../../components/Typography';
+import { useLooseKeys } from '../../components/useLooseKeys';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../rules/pinPolicy';
 import { useNotices } from '../../store/notices';
 import { BAR_TEXT_SCALE, space, themedStyles } from '../../theme';
@@ -43,13 +44,16 @@ export const PinPad = ({
   };
 
   const canContinue = !length && pin.length >= MIN_PIN_LENGTH;
+  const append = digits => change(pin + digits);
+  const erase = () => change(pin.slice(0, -1));
+  useLooseKeys({
+    onText: append,
+    onErase: erase,
+    onEnter: canContinue && (() => submit(pin))
+  });
+
   const digitKey = digit => (
-    <DigitKey
-      key={digit}
-      digit={digit}
-      disabled={isBlocked}
-      onPress={() => change(pin + digit)}
-    />
+    <DigitKey key={digit} digit={digit} disabled={isBlocked} onPress={append} />
   );
 
   return (
@@ -91,7 +95,7 @@ export const PinPad = ({
             key="erase"
             icon="delete"
             label={t('keypad.erase')}
-            onPress={() => change(pin.slice(0, -1))}
+            onPress={erase}
             style={styles.corner}
           />
         ]}

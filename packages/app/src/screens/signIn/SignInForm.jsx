@@ -1,4 +1,5 @@
 import { useFormikContext } from 'formik';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CodeFields } from './CodeFields';
@@ -11,6 +12,8 @@ export const SignInForm = ({ usesCode, onUseCode }) => {
   const { t } = useTranslation();
   const { values, status, isSubmitting, submitForm, resetForm } =
     useFormikContext();
+  const username = useRef(null);
+  const password = useRef(null);
 
   const switchWay = () => {
     resetForm({ values: { ...values, code: '', password: '' } });
@@ -24,18 +27,22 @@ export const SignInForm = ({ usesCode, onUseCode }) => {
         label={t('account.address')}
         placeholder={t('account.addressExample')}
         inputMode="url"
+        next={username}
         autoCapitalize="none"
         autoCorrect={false}
       />
       <FormField
+        ref={username}
         name="username"
         label={t('account.username')}
         autoComplete="username"
+        next={usesCode ? undefined : password}
         autoCapitalize="none"
         autoCorrect={false}
       />
       {usesCode && <CodeFields />}
       <PasswordField
+        ref={password}
         name="password"
         label={t(usesCode ? 'account.newPassword' : 'account.password')}
         autoComplete={usesCode ? 'new-password' : 'current-password'}

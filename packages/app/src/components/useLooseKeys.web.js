@@ -1,11 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useIsConcealed } from './Layers';
+
 const isTaken = ({ target }) =>
   target.closest?.('input, textarea, [role="dialog"]');
 
-/**
- * Hears what is typed or pasted while no field has the focus, and gives the
- * function that stops listening.
- */
-export const onLooseKeys = ({ onText, onErase, onEnter }) => {
+const listenFor = handlers => {
   const stop = new AbortController();
   const listen = (type, listener) =>
     document.addEventListener(type, listener, {
@@ -17,6 +17,7 @@ export const onLooseKeys = ({ onText, onErase, onEnter }) => {
   let isTabbing = false;
 
   const actionFor = ({ key, ctrlKey, metaKey, altKey }) => {
+    const { onText, onErase, onEnter } = handlers();
     // Some layouts type # with AltGr, which Windows reports as Ctrl and Alt.
     if (metaKey || (ctrlKey && !altKey)) return null;
     if (/^[\d+*#]$/.test(key)) return () => onText(key);
@@ -39,7 +40,19 @@ export const onLooseKeys = ({ onText, onErase, onEnter }) => {
     if (!(event.repeat && event.key === 'Enter')) take(event, actionFor(event));
   });
   listen('paste', event =>
-    take(event, () => onText(event.clipboardData.getData('text')))
+    take(event, () => handlers().onText(event.clipboardData.getData('text')))
   );
   return () => stop.abort();
+};
+
+/**
+ * Calls `{ onText, onErase?, onEnter? }` for what is typed or pasted while no
+ * field has the focus.
+ */
+export const useLooseKeys = handlers => {
+  const isConcealed = useIsConcealed();
+  const latest = useEffectEvent(() => handlers);
+  useEffect(() => {
+    if (!isConcealed) return listenFor(() => latest());
+  }, [isConcealed]);
 };

@@ -1,0 +1,2 @@
+/** A phone's keys are on its screen. */
+export const useLooseKeys = () => {};

@@ -1,2 +1,0 @@
-/** A phone's keys are on its screen. */
-export const onLooseKeys = () => undefined;
