@@ -6,12 +6,13 @@ import { faultsOn } from '../support/inspection.js';
 const FOLDER = 'packages/app/storybook-static';
 const ORIGIN = 'http://127.0.0.1:6006';
 
-// Between them: every width, language and theme.
+// Between them: every width, language and theme, and large text.
 const VARIANTS = [
   { width: 320, language: 'uz-Latn', theme: 'light' },
   { width: 390, language: 'ru', theme: 'dark' },
   { width: 820, language: 'uz-Cyrl', theme: 'light' },
-  { width: 1280, language: 'en', theme: 'dark' }
+  { width: 1280, language: 'en', theme: 'dark' },
+  { width: 360, language: 'uz-Cyrl', theme: 'dark', fontSize: 32 }
 ];
 
 const storyIds = () =>
@@ -41,13 +42,17 @@ const expectDrawn = (page, id) =>
     id
   ).toBeVisible();
 
-for (const { width, language, theme } of VARIANTS) {
-  test(`every story is drawn, translated and accessible at ${width} wide, ${language}, ${theme}`, async ({
+for (const { width, language, theme, fontSize = 16 } of VARIANTS) {
+  test(`every story is drawn, translated and accessible at ${width} wide, ${language}, ${theme}, text ${fontSize}`, async ({
     newDevice
   }) => {
     const page = await newDevice({
       viewport: { width, height: 720 },
       reducedMotion: 'reduce'
+    });
+    const browserSettings = await page.context().newCDPSession(page);
+    await browserSettings.send('Page.setFontSizes', {
+      fontSizes: { standard: fontSize }
     });
     await page.route(`${ORIGIN}/**`, route =>
       route.fulfill({ path: FOLDER + new URL(route.request().url()).pathname })
@@ -74,5 +79,11 @@ for (const { width, language, theme } of VARIANTS) {
       if (found.length > 0) faults[id] = found;
     }
     expect(faults).toEqual({});
+
+    await showStory(page, 'components-families--typography');
+    await expect(page.getByText('Ғайрат')).toHaveCSS(
+      'font-size',
+      `${fontSize}px`
+    );
   });
 }

@@ -1,4 +1,4 @@
-import { afterPressing, scene } from './scenes';
+import { afterPressing, afterSearching, scene, settle } from './scenes';
 import { Navigation } from '../src/Navigation';
 
 export default { title: 'Screens/Call', component: Navigation };
@@ -18,6 +18,19 @@ const onNetwork = fields =>
 const record = ({ session, id }) => session.recorder.getState().start(id);
 
 export const Incoming = scene(({ phones }) => phones.dilnoza.call('2040'));
+
+const incomingFrom = party =>
+  scene(async ({ phones, exchange }) => {
+    phones.dilnoza.call('2040');
+    await settle();
+    exchange.changeCalls('2040', party);
+  });
+
+export const IncomingLongName = incomingFrom({ remoteNumber: '2118' });
+export const IncomingFromOutside = incomingFrom({
+  remoteNumber: '+998710000001',
+  remoteName: null
+});
 
 export const Ringing = scene(({ session }) =>
   session.calls.getState().dial('2045')
@@ -53,6 +66,7 @@ export const TwoCalls = inCall(({ calls, phones }) =>
 );
 
 export const TransferPicker = afterPressing(Active, 'calls.transfer.title');
+export const TransferToNumber = afterSearching(TransferPicker, '204');
 export const TransferOfTwo = afterPressing(TwoCalls, 'calls.transfer.title');
 export const Transferring = inCall(({ calls, id }) => {
   calls.transferTo(id, '2042');

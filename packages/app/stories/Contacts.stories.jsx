@@ -1,4 +1,10 @@
-import { afterPressing, afterSearching, onScreen, onTab } from './scenes';
+import {
+  afterPressing,
+  afterSearching,
+  afterTyping,
+  onScreen,
+  onTab
+} from './scenes';
 import { Navigation } from '../src/Navigation';
 import { VcardDialog } from '../src/screens/contacts/VcardDialog';
 
@@ -34,10 +40,14 @@ export const Empty = onTab('Contacts');
 export const Loading = withStatus('loading');
 export const Failed = withStatus('failed');
 export const List = onTab('Contacts', addContacts);
-export const Details = onScreen('Contact', addContacts);
+export const Details = afterPressing(List, /^Nodira/);
 export const NewContact = onScreen('ContactEditor');
 export const Editing = onScreen('ContactEditor', addContacts);
 export const WrongFields = afterPressing(NewContact, 'common.save');
+export const Discarding = afterPressing(
+  afterTyping(NewContact, 'contacts.name', 'Taksi'),
+  'common.back'
+);
 export const Deleting = afterPressing(Details, 'common.delete');
 export const NoMatch = afterSearching(List, 'zzz');
 export const Exchange = afterPressing(List, 'contacts.exchange');

@@ -1,4 +1,10 @@
-import { afterPressing, afterSearching, onScreen, onTab } from './scenes';
+import {
+  afterChoosing,
+  afterPressing,
+  afterSearching,
+  onScreen,
+  onTab
+} from './scenes';
 import { otherStaff, people } from '../../../dev/scripted/people.js';
 import { Navigation } from '../src/Navigation';
 
@@ -27,6 +33,8 @@ export const Empty = withState({ employees: [] });
 export const Details = details(people.olga);
 export const LongName = details(otherStaff[2]);
 export const WithoutAccount = details(otherStaff[3]);
+export const Gone = details({ id: 'leaver' });
 export const Chosen = afterPressing(Bookmarks, /^Ольга Петрова/);
 export const Filter = afterPressing(Everyone, 'directory.department');
+export const Filtered = afterChoosing(Filter, /^Xalqaro/);
 export const NoMatch = afterSearching(Everyone, 'zzz');

@@ -1,5 +1,5 @@
 import { addRecordedCalls } from './recordedCalls';
-import { onScreen, onTab } from './scenes';
+import { afterPressing, onScreen, onTab } from './scenes';
 import { Navigation } from '../src/Navigation';
 
 export default { title: 'Screens/History', component: Navigation };
@@ -33,6 +33,7 @@ const addCalls = async ({ session }) => {
 
 export const Empty = onTab('History');
 export const Calls = onTab('History', addCalls);
+export const Clearing = afterPressing(Calls, 'history.clear');
 export const Details = onScreen('CallDetails', addCalls);
 export const RecordedCalls = onTab('History', async world => {
   await addRecordedCalls(world);

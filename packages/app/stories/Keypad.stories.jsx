@@ -19,3 +19,10 @@ export const Offline = scene(({ session }) =>
 export const MicrophoneDenied = scene(({ session }) =>
   session.calls.setState({ microphoneAccess: 'denied' })
 );
+
+export const ConnectingWithLongName = scene(({ session }) =>
+  session.account.setState({
+    displayName: 'Abdurahmonxoʻjayeva Gulchehrabonu',
+    registrationState: 'connecting'
+  })
+);

@@ -2,11 +2,10 @@ import {
   TEMPLATES,
   addConversations,
   goOfflineWithUnsent,
-  settle,
   withDilnoza,
   withGroup
 } from './messageScenes';
-import { afterPressing, onScreen, onTab } from './scenes';
+import { afterPressing, afterTicking, onScreen, onTab, settle } from './scenes';
 import { Navigation } from '../src/Navigation';
 
 export default { title: 'Screens/Messages', component: Navigation };
@@ -52,8 +51,10 @@ export const Group = onTab(
   'Messages',
   filled(() => withGroup)
 );
+export const Participants = afterPressing(Group, /Петрова, 3 /);
 export const NewThread = onTab('Messages', () => withDilnoza);
 export const Unsent = inThread(goOfflineWithUnsent);
+export const UnsentMenu = afterPressing(Unsent, 'messages.actions');
 export const TooLong = inThread(typed('Juda uzun matn. '.repeat(252)));
 export const Menu = afterPressing(inThread(), GREETING);
 export const Move = afterPressing(inThread(), GREETING, 'messages.move');
@@ -63,6 +64,7 @@ export const TemplatePicker = afterPressing(
 );
 
 export const NewMessage = onScreen('NewMessage');
+export const PeoplePicked = afterTicking(NewMessage, /^Abdurahmon/, /^Ольга/);
 export const Forward = onScreen(
   'NewMessage',
   filled(({ messages }) => ({ forwarded: messages.at(-1) }))

@@ -1,4 +1,4 @@
-import { onScreen, scene } from './scenes';
+import { afterPressing, onScreen, scene } from './scenes';
 import { Navigation } from '../src/Navigation';
 
 export default { title: 'Screens/PIN', component: Navigation };
@@ -13,6 +13,14 @@ const locked = failures =>
 
 export const Setup = scene(({ runtime }) =>
   runtime.access.setState({ isFirstRun: true })
+);
+export const Confirming = afterPressing(
+  Setup,
+  /^1$/,
+  /^2$/,
+  /^3$/,
+  /^4$/,
+  'pin.continue'
 );
 export const Locked = locked();
 export const Waiting = locked(() => ({

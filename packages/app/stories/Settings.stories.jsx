@@ -1,15 +1,11 @@
-import { afterPressing, onScreen, scene } from './scenes';
+import { afterPressing, inSettings, onScreen, scene } from './scenes';
 import { Navigation } from '../src/Navigation';
-import { Column } from '../src/components/Panes';
-import { AccountSection } from '../src/screens/settings/AccountSection';
-import { AppearanceSection } from '../src/screens/settings/AppearanceSection';
-import { SessionContext } from '../src/storeHooks';
 
 export default { title: 'Screens/Settings', component: Navigation };
 
 export const Plain = onScreen('Preferences');
 
-export const NotificationsDenied = onScreen('Preferences', ({ session }) =>
+export const NotificationsDenied = inSettings('notifications', ({ session }) =>
   session.alertPermission.setState({ answer: 'denied' })
 );
 
@@ -23,16 +19,9 @@ export const DoNotDisturbWithVoicemail = scene(({ runtime, session }) => {
   });
 });
 
-const section = Section => ({
-  render: (_, { loaded }) => (
-    <SessionContext value={loaded.session}>
-      <Column>
-        <Section />
-      </Column>
-    </SessionContext>
-  )
-});
-
-export const LanguageAndTheme = section(AppearanceSection);
-export const Account = section(AccountSection);
+export const Security = inSettings('security', ({ runtime }) =>
+  runtime.lock.getState().setPin('1234')
+);
+export const LanguageAndTheme = inSettings('appearance');
+export const Account = inSettings('account');
 export const SigningOut = afterPressing(Account, 'account.signOut');

@@ -1,4 +1,4 @@
-import { afterPressing, onScreen, scene } from './scenes';
+import { afterPressing, inSettings, scene } from './scenes';
 import { Navigation } from '../src/Navigation';
 
 export default { title: 'Screens/Telephony', component: Navigation };
@@ -19,6 +19,6 @@ export const ChoosingRoute = afterPressing(
   'telephony.routes.speaker'
 );
 
-export const BatteryRestricted = onScreen('Preferences', ({ session }) =>
+export const BatteryRestricted = inSettings('notifications', ({ session }) =>
   session.battery.setState({ isRestricted: true })
 );

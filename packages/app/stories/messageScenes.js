@@ -1,15 +1,13 @@
 import { Refusal } from '@jarang/shared/errors.js';
 import { MESSAGE_EVENTS, threadIdOf } from '@jarang/shared/messages.js';
 
+import { settle } from './scenes';
 import { otherStaff, people } from '../../../dev/scripted/people.js';
 
 const { aziz, dilnoza, olga } = people;
 const [sardor, ulugbek, gulchehra] = otherStaff;
 
 const hoursAgo = hours => new Date(Date.now() - hours * 3600_000).toISOString();
-
-/** The scripted server answers without timers, so it is done by the next one. */
-export const settle = () => new Promise(resolve => setTimeout(resolve));
 
 const threadWith = (...colleagues) => {
   const recipientIds = colleagues.map(colleague => colleague.id);

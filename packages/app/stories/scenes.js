@@ -1,5 +1,8 @@
 import { screen } from 'storybook/test';
 
+/** The scripted world answers without timers, so it is done by the next one. */
+export const settle = () => new Promise(resolve => setTimeout(resolve));
+
 /** A story of the whole app, once `arrange(world)` has set the scene. */
 export const scene = (arrange, launch) => ({ parameters: { arrange, launch } });
 
@@ -16,21 +19,47 @@ export const onScreen = (name, arrange) =>
     world.runtime.destination.getState().open(name, params);
   });
 
-/** The `story` once these buttons, each a locale key or a pattern, are pressed. */
-export const afterPressing = (story, ...buttons) => ({
+/** Finds by a role, and a name that is a locale key or a pattern. */
+const find = ({ loaded }, role, key) =>
+  screen.findByRole(role, {
+    name: typeof key === 'string' ? loaded.runtime.i18n.t(key) : key
+  });
+
+const after = (story, step) => ({
   ...story,
-  play: async ({ loaded, userEvent }) => {
-    for (const key of buttons) {
-      const name = typeof key === 'string' ? loaded.runtime.i18n.t(key) : key;
-      await userEvent.click(await screen.findByRole('button', { name }));
-    }
+  play: async context => {
+    await story.play?.(context);
+    await step(context);
   }
 });
 
-export const afterSearching = (story, text) => ({
-  ...story,
-  play: async ({ loaded, userEvent }) => {
-    const name = loaded.runtime.i18n.t('common.search');
-    await userEvent.type(await screen.findByRole('textbox', { name }), text);
-  }
-});
+const afterClicking =
+  role =>
+  (story, ...names) =>
+    after(story, async context => {
+      for (const name of names) {
+        await context.userEvent.click(await find(context, role, name));
+      }
+    });
+
+export const afterPressing = afterClicking('button');
+export const afterTicking = afterClicking('checkbox');
+export const afterChoosing = afterClicking('radio');
+
+export const afterTyping = (story, field, text) =>
+  after(story, async context =>
+    context.userEvent.type(await find(context, 'textbox', field), text)
+  );
+
+export const afterSearching = (story, text) =>
+  afterTyping(story, 'common.search', text);
+
+/** A part of Settings: chosen on a tablet's rail, and scrolled to on a phone. */
+export const inSettings = (section, arrange) =>
+  after(onScreen('Preferences', arrange), async context => {
+    const name = context.loaded.runtime.i18n.t(`settings.sections.${section}`);
+    await find(context, 'heading', 'settings.title');
+    const tab = screen.queryByRole('tab', { name: RegExp(`^${name}`) });
+    if (tab) await context.userEvent.click(tab);
+    (await screen.findByRole('heading', { name })).scrollIntoView();
+  });
