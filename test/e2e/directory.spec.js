@@ -31,7 +31,7 @@ test('acceptance 9: a surname typed in Cyrillic finds the Latin one, also offlin
 }) => {
   const page = await openApp(aziz);
   await openTab(page, 'Directory');
-  await expect(page.getByText(/^Last updated: Today, \d/)).toBeVisible();
+  await expect(page.getByText(/^Last updated: today, \d/)).toBeVisible();
   await addStaff(server, [SARDOR]);
   await field(page, 'Search').fill('Хўжаев');
   await expect(personRow(page, 'Dilnoza Karimova')).toBeHidden();

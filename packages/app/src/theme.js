@@ -66,6 +66,8 @@ export const size = {
 
 // Bars and keys have no room to grow into, so their words grow only this much.
 export const BAR_TEXT_SCALE = 1.3;
+// Titles and banners stop before they push the content off the screen.
+export const TITLE_TEXT_SCALE = 1.6;
 
 // One family a weight: Android picks no weight within a loaded family.
 export const fonts = {

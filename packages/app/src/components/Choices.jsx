@@ -47,7 +47,9 @@ export const RadioList = ({ label, options, value, onChange }) => {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label}>
-      <Caption weight="medium">{label}</Caption>
+      <Caption weight="medium" style={styles.listLabel}>
+        {label}
+      </Caption>
       {options.map(option => (
         <Touchable
           key={option.value}
@@ -79,6 +81,8 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center'
   },
   chip: {
+    // Under the focus ring, not over it.
+    zIndex: -1,
     minHeight: 34,
     paddingHorizontal: 14,
     borderRadius: 17,
@@ -89,6 +93,7 @@ const useStyles = themedStyles(colors => ({
   },
   chipSelected: { backgroundColor: colors.accentTint },
   chipLabel: { fontSize: 14, flexShrink: 1 },
+  listLabel: { marginBottom: space.tight },
   option: {
     minHeight: size.control,
     ...roomForRing,

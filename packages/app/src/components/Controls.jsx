@@ -18,6 +18,7 @@ export const Touchable = ({
   disabled = false,
   onPress,
   pressedStyle = styles.pressed,
+  hoveredStyle,
   style,
   ...props
 }) => (
@@ -25,8 +26,9 @@ export const Touchable = ({
     role={role}
     disabled={disabled}
     onPress={() => onPress?.()}
-    style={({ pressed }) => [
+    style={({ pressed, hovered }) => [
       styles.focusRing,
+      hovered && hoveredStyle,
       pressed && pressedStyle,
       disabled && styles.disabled,
       style

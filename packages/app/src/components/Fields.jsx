@@ -1,7 +1,7 @@
 import { useField } from 'formik';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import SelectDropdown from 'react-native-select-dropdown';
 
 import { IconButton } from './Controls';
@@ -254,6 +254,7 @@ const useStyles = themedStyles(colors => ({
   wrong: { borderColor: colors.negative },
   framedInput: { paddingHorizontal: space.near },
   multiline: {
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
     minHeight: 110,
     paddingVertical: space.near,
     textAlignVertical: 'top'
@@ -268,6 +269,7 @@ const useStyles = themedStyles(colors => ({
   },
   select: {
     borderRadius: 8,
+    gap: space.tight,
     paddingHorizontal: space.near,
     justifyContent: 'space-between'
   },

@@ -64,7 +64,11 @@ export const TitleHeader = ({ title, subtitle, onBack, children }) => {
         <Title numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {title}
         </Title>
-        {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
+        {subtitle ? (
+          <Caption numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {subtitle}
+          </Caption>
+        ) : null}
       </View>
       {children}
     </View>

@@ -27,6 +27,7 @@ export const DigitKey = ({ digit, letters, onPress, ...props }) => {
       onPress={() => onPress?.(digit)}
       style={styles.key}
       pressedStyle={styles.keyPressed}
+      hoveredStyle={styles.keyHovered}
       {...props}
     >
       <Body maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.digit}>
@@ -77,7 +78,11 @@ export const HandsetKey = ({
 }) => {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} style={styles.captioned} {...props}>
+    <Touchable
+      aria-label={label}
+      style={[styles.captioned, captioned && styles.third]}
+      {...props}
+    >
       <View style={[styles.handset, ends && styles.handsetEnds]}>
         <Glyph
           name="phone"
@@ -116,7 +121,7 @@ export const ControlKey = ({
       aria-label={label}
       aria-pressed={isOn}
       accessibilityState={{ selected: isOn }}
-      style={[styles.captioned, styles.control, style]}
+      style={[styles.captioned, styles.third, styles.control, style]}
       {...props}
     >
       <View style={[styles.controlFace, isLit && tint]}>
@@ -154,13 +159,15 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center',
     userSelect: 'none'
   },
-  keyPressed: { backgroundColor: colors.panel },
+  keyHovered: { backgroundColor: colors.panel },
+  keyPressed: { backgroundColor: colors.divider },
   digit: { fontSize: 28 },
   letters: { fontSize: 11, letterSpacing: 1 },
   captioned: { alignItems: 'center', gap: space.tight },
   handset: { ...circle(64), backgroundColor: colors.answer },
   handsetEnds: { backgroundColor: colors.hangUp },
   hungUp: { transform: [{ rotate: '135deg' }] },
-  control: { width: '33.3%' },
+  third: { width: '33.3%' },
+  control: { gap: 2, paddingHorizontal: 2 },
   controlFace: circle(56)
 }));

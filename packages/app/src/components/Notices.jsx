@@ -11,7 +11,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from './Controls';
 import { Ornament } from './Ornament';
 import { Body, Caption, Glyph } from './Typography';
-import { BAR_TEXT_SCALE, size, space, themedStyles, useTheme } from '../theme';
+import {
+  BAR_TEXT_SCALE,
+  size,
+  space,
+  themedStyles,
+  TITLE_TEXT_SCALE,
+  useTheme
+} from '../theme';
 
 const MOST_COUNTED = 99;
 
@@ -33,11 +40,22 @@ export const Banner = ({
     <View style={[styles.banner, useTint(tone), style]}>
       <View style={styles.bannerMessage}>
         <Glyph name={icon} size={18} color={tone} />
-        <Body role="alert" color={tone} style={styles.bannerText}>
+        <Body
+          role="alert"
+          color={tone}
+          style={styles.bannerText}
+          maxFontSizeMultiplier={TITLE_TEXT_SCALE}
+        >
           {text}
         </Body>
       </View>
-      {action && <ActionButton kind="plain" {...action} />}
+      {action && (
+        <ActionButton
+          kind="plain"
+          maxFontSizeMultiplier={TITLE_TEXT_SCALE}
+          {...action}
+        />
+      )}
     </View>
   );
 };
@@ -141,7 +159,7 @@ const useStyles = themedStyles(colors => ({
   bannerMessage: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 200,
+    flexBasis: 300,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.near,

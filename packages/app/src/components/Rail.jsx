@@ -2,36 +2,49 @@ import { ScrollView, View } from 'react-native';
 
 import { Touchable } from './Controls';
 import { Body, Glyph } from './Typography';
-import { size, space, themedStyles } from '../theme';
+import { BAR_TEXT_SCALE, size, space, themedStyles } from '../theme';
+import { spokenName } from './spokenName';
+import { useTextScale } from './textScale';
 
-const RailItem = ({ icon, label, isCurrent, onPress }) => {
+const RailItem = ({ icon, label, warning, isCurrent, onPress }) => {
   const styles = useStyles();
   const color = isCurrent ? 'accent' : 'ink';
   return (
     <Touchable
       role="tab"
-      aria-label={label}
+      aria-label={spokenName(label, warning)}
       aria-selected={isCurrent}
       onPress={onPress}
       style={[styles.item, isCurrent && styles.current]}
     >
       <Glyph name={icon} color={color} />
-      <Body color={color} style={styles.label}>
+      <Body
+        color={color}
+        style={styles.label}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+      >
         {label}
       </Body>
+      {warning && <Glyph name="alert-circle" size={18} color="caution" />}
     </Touchable>
   );
 };
 
-/** A grey column of `{ name, icon, label }` items; the current one is white. */
+/** A grey column of `{ name, icon, label, warning? }`; the current one is white. */
 export const Rail = ({ items, current, onSelect }) => (
-  <ScrollView style={useStyles().rail}>
+  <ScrollView
+    style={[
+      useStyles().rail,
+      { width: 260 * Math.min(useTextScale(), BAR_TEXT_SCALE) }
+    ]}
+  >
     <View role="tablist">
-      {items.map(({ name, icon, label }) => (
+      {items.map(({ name, icon, label, warning }) => (
         <RailItem
           key={name}
           icon={icon}
           label={label}
+          warning={warning}
           isCurrent={name === current}
           onPress={() => onSelect?.(name)}
         />
@@ -41,7 +54,7 @@ export const Rail = ({ items, current, onSelect }) => (
 );
 
 const useStyles = themedStyles(colors => ({
-  rail: { width: 260, flexGrow: 0, backgroundColor: colors.panel },
+  rail: { flexGrow: 0, backgroundColor: colors.panel },
   item: {
     minHeight: size.row,
     flexDirection: 'row',

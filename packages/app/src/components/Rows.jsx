@@ -32,6 +32,7 @@ export const ListRow = ({
       <Touchable
         aria-label={spokenName(title, subtitle)}
         pressedStyle={styles.pressed}
+        hoveredStyle={!selected && styles.pressed}
         style={[styles.main, actions && styles.beforeActions]}
         {...props}
       >

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Touchable } from './Controls';
@@ -10,6 +10,7 @@ import { size, themedStyles } from '../theme';
 const TabItem = ({ tab, isCurrent, onPress }) => {
   const styles = useStyles();
   const { icon, label, count = 0, countLabel } = tab;
+  const hasRoomToGrow = useWindowDimensions().width >= 360;
   const color = isCurrent ? 'accent' : 'inkMuted';
   return (
     <Touchable
@@ -31,7 +32,7 @@ const TabItem = ({ tab, isCurrent, onPress }) => {
         color={color}
         weight="medium"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={hasRoomToGrow ? 1.2 : 1}
         style={styles.label}
       >
         {label}

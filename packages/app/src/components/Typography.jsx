@@ -1,7 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 import { StyleSheet, Text } from 'react-native';
 
-import { fonts, useTheme } from '../theme';
+import { fonts, TITLE_TEXT_SCALE, useTheme } from '../theme';
 import { scaledText } from './textScale';
 
 export const Body = ({
@@ -29,11 +29,10 @@ export const Caption = ({ style, ...props }) => (
   <Body color="inkMuted" style={[styles.caption, style]} {...props} />
 );
 
-/** Grows less than body text, as the systems' own titles do. */
 export const Title = ({ style, ...props }) => (
   <Body
     role="heading"
-    maxFontSizeMultiplier={1.6}
+    maxFontSizeMultiplier={TITLE_TEXT_SCALE}
     weight="bold"
     style={[styles.title, style]}
     {...props}

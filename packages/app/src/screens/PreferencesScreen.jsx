@@ -11,6 +11,8 @@ import { TitledPage } from '../components/Headers';
 import { Column } from '../components/Panes';
 import { Rail } from '../components/Rail';
 import { Body } from '../components/Typography';
+import { useAlertPermission } from '../store/alertPermission';
+import { useBattery } from '../store/battery';
 import { size, space, themedStyles, useIsWide } from '../theme';
 
 const SECTIONS = [
@@ -26,9 +28,15 @@ export const PreferencesScreen = ({ navigation }) => {
   const styles = useStyles();
   const isWide = useIsWide();
   const [current, select] = useState(SECTIONS[0].name);
+  const isAllowed = useAlertPermission(state => state.answer === 'granted');
+  const mayMissCalls = useBattery(state => state.isRestricted) || !isAllowed;
   const sections = SECTIONS.map(section => ({
     ...section,
-    label: t(`settings.sections.${section.name}`)
+    label: t(`settings.sections.${section.name}`),
+    warning:
+      section.name === 'notifications' &&
+      mayMissCalls &&
+      t('settings.needsAttention')
   }));
   const shown = sections.filter(({ name }) => !isWide || name === current);
   return (

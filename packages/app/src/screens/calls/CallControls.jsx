@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ControlKey } from '../../components/Keys';
+import { useTextScale } from '../../components/textScale';
 import { isSteady } from '../../rules/callScreen';
 import { canRecord } from '../../rules/recordingPolicy';
 import { useCalls } from '../../store/calls';
@@ -34,9 +35,11 @@ export const CallControls = ({ call, behindPin, onKeypad, onTransfer }) => {
   const { t } = useTranslation();
   const mute = useCalls(state => state.mute);
   const hold = useCalls(state => state.hold);
+  const styles = useStyles();
+  const isEnlarged = useTextScale() > 1;
   const isHeld = call.state === 'held';
   return (
-    <View style={useStyles().controls}>
+    <View style={[styles.controls, isEnlarged && styles.edgeToEdge]}>
       <ControlKey
         icon="mic-off"
         label={t('calls.mute')}
@@ -74,8 +77,9 @@ const useStyles = themedStyles(colors => ({
     minHeight: 210,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: space.near
+    rowGap: space.gutter
   },
+  edgeToEdge: { marginHorizontal: -space.gutter },
   ring: {
     padding: 4,
     borderWidth: 2,

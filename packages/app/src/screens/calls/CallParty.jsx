@@ -4,6 +4,7 @@ import { useCaller } from './useCaller';
 import { PersonHead, Portrait } from '../../components/Portraits';
 import { Body } from '../../components/Typography';
 import { formatNumber } from '../../rules/formatNumber';
+import { TITLE_TEXT_SCALE } from '../../theme';
 
 export const CallParty = ({ call, portraitSize = 100, children }) => {
   const { name, title } = useCaller(call);
@@ -15,7 +16,11 @@ export const CallParty = ({ call, portraitSize = 100, children }) => {
       title={title}
     >
       {name && call.remoteNumber ? (
-        <Body centered style={styles.number}>
+        <Body
+          centered
+          style={styles.number}
+          maxFontSizeMultiplier={TITLE_TEXT_SCALE}
+        >
           {formatNumber(call.remoteNumber)}
         </Body>
       ) : null}

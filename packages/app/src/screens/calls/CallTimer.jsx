@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Body, Glyph } from '../../components/Typography';
 import { formatDuration } from '../../rules/times';
-import { space, themedStyles } from '../../theme';
+import { BAR_TEXT_SCALE, space, themedStyles } from '../../theme';
 
 export const ElapsedTime = ({ since }) => {
   const [now, setNow] = useState(Date.now);
@@ -12,7 +12,12 @@ export const ElapsedTime = ({ since }) => {
     return () => clearInterval(timer);
   }, []);
   return (
-    <Body role="timer" color="onFill" style={useStyles().time}>
+    <Body
+      role="timer"
+      maxFontSizeMultiplier={BAR_TEXT_SCALE}
+      color="onFill"
+      style={useStyles().time}
+    >
       {formatDuration(Math.max(0, Math.round((now - since) / 1000)))}
     </Body>
   );

@@ -5,7 +5,7 @@ import { useCaller } from './useCaller';
 import { Portrait } from '../../components/Portraits';
 import { Body, Caption } from '../../components/Typography';
 import { shownState } from '../../rules/callScreen';
-import { size, space, themedStyles } from '../../theme';
+import { BAR_TEXT_SCALE, size, space, themedStyles } from '../../theme';
 
 /** The call that is not in front, with `children` as its action. */
 export const OtherCall = ({ call, children }) => {
@@ -16,8 +16,10 @@ export const OtherCall = ({ call, children }) => {
     <View role="group" aria-label={t('calls.other')} style={styles.strip}>
       <Portrait name={name} />
       <View style={styles.lines}>
-        <Body numberOfLines={1}>{title}</Body>
-        <Caption numberOfLines={1}>
+        <Body numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {title}
+        </Body>
+        <Caption numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {t(`calls.states.${shownState(call)}`)}
         </Caption>
       </View>

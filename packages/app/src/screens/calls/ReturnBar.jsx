@@ -9,7 +9,7 @@ import { Body, Glyph } from '../../components/Typography';
 import { spokenName } from '../../components/spokenName';
 import { shownState } from '../../rules/callScreen';
 import { useIsRecording } from '../../store/recorder';
-import { size, space, themedStyles } from '../../theme';
+import { BAR_TEXT_SCALE, size, space, themedStyles } from '../../theme';
 
 /** Leads back to a call whose screen the user has left. */
 export const ReturnBar = ({ call, onPress }) => {
@@ -39,13 +39,19 @@ export const ReturnBar = ({ call, onPress }) => {
             weight="medium"
             color="onFill"
             style={styles.name}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
           >
             {title}
           </Body>
           {call.muted && <Glyph name="mic-off" size={18} color="onFill" />}
           {isRecording && <Glyph name="disc" size={18} color="onFill" />}
           {word && (
-            <Body numberOfLines={1} color="onFill" style={styles.state}>
+            <Body
+              numberOfLines={1}
+              color="onFill"
+              style={styles.state}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            >
               {word}
             </Body>
           )}

@@ -4,6 +4,7 @@ import { OtherCall } from './OtherCall';
 import { ActionButton, ButtonRow, IconButton } from '../../components/Controls';
 import { consultationOf, isSteady } from '../../rules/callScreen';
 import { useCalls } from '../../store/calls';
+import { BAR_TEXT_SCALE } from '../../theme';
 
 const ConsultationButtons = ({ caller, target, behindPin }) => {
   const { t } = useTranslation();
@@ -14,11 +15,13 @@ const ConsultationButtons = ({ caller, target, behindPin }) => {
       <ActionButton
         kind="outlined"
         label={t('common.cancel')}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         disabled={!isSteady(caller)}
         onPress={() => hangup(target.id)}
       />
       <ActionButton
         label={t('calls.transfer.complete')}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         busy={caller.state === 'transferring'}
         onPress={behindPin(() => joinCalls(caller.id, target.id))}
       />

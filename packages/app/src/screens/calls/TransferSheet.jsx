@@ -10,7 +10,7 @@ import { Caption } from '../../components/Typography';
 import { isSteady } from '../../rules/callScreen';
 import { numbersOfEmployee } from '../../rules/callerName';
 import { useCalls } from '../../store/calls';
-import { space } from '../../theme';
+import { BAR_TEXT_SCALE, space } from '../../theme';
 import { EmployeePicker } from '../directory/EmployeePicker';
 
 const MODES = ['blind', 'attended'];
@@ -21,6 +21,7 @@ const JoinButton = ({ other, onPress }) => {
     <ActionButton
       kind="outlined"
       icon="git-merge"
+      maxFontSizeMultiplier={BAR_TEXT_SCALE}
       label={t('calls.transfer.join', { name: useCaller(other).title })}
       disabled={!isSteady(other)}
       onPress={onPress}
@@ -59,7 +60,9 @@ export const TransferSheet = ({ call, other, onClose }) => {
             }))}
           />
         )}
-        <Caption>{t(`calls.transfer.hints.${mode}`)}</Caption>
+        <Caption maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {t(`calls.transfer.hints.${mode}`)}
+        </Caption>
       </View>
       <EmployeePicker
         inSheet

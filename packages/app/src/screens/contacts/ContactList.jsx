@@ -14,6 +14,8 @@ import { space } from '../../theme';
 import { useContactSearch } from '../directory/useContactSearch';
 import { useSearchText } from '../directory/useSearchText';
 
+const unbroken = number => number.replaceAll(' ', '\u00A0');
+
 const ContactRow = ({ item: { id, name, phones }, selectedId, onOpen }) => {
   const numbers = phones.map(phone => formatNumber(phone.number));
   return (
@@ -21,7 +23,7 @@ const ContactRow = ({ item: { id, name, phones }, selectedId, onOpen }) => {
       aria-label={spokenName(name, ...numbers)}
       leading={<Portrait name={name} />}
       title={name}
-      subtitle={numbers.join(' · ')}
+      subtitle={numbers.map(unbroken).join(' · ')}
       selected={id === selectedId}
       onPress={() => onOpen(id)}
     />
@@ -42,7 +44,6 @@ export const ContactList = ({ selectedId, onOpen, onAdd, onExchange }) => {
           onChangeText={onChangeText}
           style={styles.search}
         />
-
         <IconButton
           icon="more-vertical"
           label={t('contacts.exchange')}

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton, IconButton } from '../../components/Controls';
 import { Dropdown, FormField } from '../../components/Fields';
+import { useTextScale } from '../../components/textScale';
 import { MAX_PHONES, PHONE_LABELS, nextPhone } from '../../rules/contactForm';
 import { space } from '../../theme';
 
 const PhoneEntry = ({ index, autoFocus, onRemove }) => {
   const { t } = useTranslation();
   const [{ value: label }, , { setValue }] = useField(`phones.${index}.label`);
+  const numberWidth = 180 * useTextScale();
   const place = index + 1;
   return (
     <View style={styles.entry}>
@@ -19,7 +21,7 @@ const PhoneEntry = ({ index, autoFocus, onRemove }) => {
         inputMode="tel"
         autoComplete="off"
         autoFocus={autoFocus}
-        style={styles.number}
+        style={{ flexGrow: 1, flexShrink: 1, flexBasis: numberWidth }}
         trailing={
           onRemove && (
             <IconButton
@@ -77,7 +79,6 @@ export const PhoneFields = () => (
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', flexWrap: 'wrap', gap: space.near },
-  number: { flexGrow: 1, flexBasis: 180 },
-  label: { minWidth: 130 },
+  label: { minWidth: 140 },
   add: { alignSelf: 'flex-start', margin: -space.near }
 });

@@ -1,3 +1,4 @@
+import lowerFirst from 'lodash/lowerFirst';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -8,9 +9,10 @@ import { Chip } from '../../components/Choices';
 import { IconButton } from '../../components/Controls';
 import { Caption } from '../../components/Typography';
 import { useDayNames } from '../../components/useDayNames';
+import { isFiltered } from '../../rules/directoryFilters';
 import { formatClock } from '../../rules/times';
 import { useDirectory } from '../../store/directory';
-import { size, space, useTheme } from '../../theme';
+import { BAR_TEXT_SCALE, size, space, useTheme } from '../../theme';
 
 const RefreshButton = () => {
   const { t } = useTranslation();
@@ -42,10 +44,10 @@ const LastUpdated = () => {
   const { dayOf } = useDayNames();
   const updatedAt = useDirectory(state => state.updatedAt);
   return (
-    <Caption style={styles.updated}>
+    <Caption style={styles.updated} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
       {updatedAt
         ? t('directory.lastUpdated', {
-            day: dayOf(updatedAt),
+            day: lowerFirst(dayOf(updatedAt)),
             time: formatClock(updatedAt)
           })
         : t('directory.partial')}
@@ -70,7 +72,10 @@ export const DirectoryTools = memo(({ filters, onFilter }) => {
               aria-label={value ? `${name}: ${value}` : name}
               selected={Boolean(value)}
               onPress={() => setOpenField(field)}
-              style={styles.chip}
+              style={[
+                styles.chip,
+                !value && isFiltered(filters) && styles.whole
+              ]}
             />
           );
         })}
@@ -98,6 +103,7 @@ const styles = StyleSheet.create({
     paddingRight: space.near
   },
   chip: { flexShrink: 1, minWidth: 2 * size.touch, maxWidth: '50%' },
+  whole: { flexShrink: 0 },
   refresh: { marginLeft: 'auto' },
   unseen: { opacity: 0 },
   updated: { paddingHorizontal: space.gutter, paddingBottom: space.tight }

@@ -52,6 +52,8 @@ const Actions = ({ employee }) => {
       {number && (
         <ControlKey
           icon="phone"
+          isLit
+          tone="positive"
           label={t('calls.call')}
           onPress={() => dial(number)}
         />

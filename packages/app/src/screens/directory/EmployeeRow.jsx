@@ -1,4 +1,5 @@
 import { PresencePortrait, usePresenceWord } from './PresencePortrait';
+import { postOf } from './postOf';
 import { ListRow } from '../../components/Rows';
 import { Caption } from '../../components/Typography';
 import { spokenName } from '../../components/spokenName';
@@ -20,7 +21,7 @@ export const EmployeeRow = ({ employee, verb, mark, ...props }) => {
       )}
       leading={<PresencePortrait employeeId={id} name={fullName} />}
       title={fullName}
-      subtitle={[position, department].filter(Boolean).join(' · ')}
+      subtitle={postOf(employee)}
       trailing={
         <>
           <Caption maxFontSizeMultiplier={BAR_TEXT_SCALE}>{extension}</Caption>

@@ -10,7 +10,7 @@ import { BareInput } from '../../components/Fields';
 import { Caption } from '../../components/Typography';
 import { useDrafts } from '../../store/drafts';
 import { useOutbox } from '../../store/outbox';
-import { size, space, themedStyles } from '../../theme';
+import { BAR_TEXT_SCALE, size, space, themedStyles } from '../../theme';
 
 const COUNTED_FROM = MAX_MESSAGE_LENGTH - 500;
 
@@ -20,14 +20,13 @@ const LengthNote = ({ length }) => {
   const styles = useStyles();
   const limit = MAX_MESSAGE_LENGTH;
   if (length < COUNTED_FROM) return null;
+  const note = { style: styles.note, maxFontSizeMultiplier: BAR_TEXT_SCALE };
   return length > limit ? (
-    <Caption role="alert" color="negative" style={styles.note}>
+    <Caption role="alert" color="negative" {...note}>
       {t('messages.tooLong', { limit, excess: length - limit })}
     </Caption>
   ) : (
-    <Caption style={styles.note}>
-      {t('messages.length', { limit, length })}
-    </Caption>
+    <Caption {...note}>{t('messages.length', { limit, length })}</Caption>
   );
 };
 

@@ -5,7 +5,7 @@ import { TemplateList } from './TemplateList';
 import { ActionButton } from '../../components/Controls';
 import { Sheet } from '../../components/Sheets';
 import { useTemplates } from '../../store/messageLists';
-import { space } from '../../theme';
+import { BAR_TEXT_SCALE, space } from '../../theme';
 
 export const TemplateSheet = ({ onPick, onClose }) => {
   const { t } = useTranslation();
@@ -26,6 +26,7 @@ export const TemplateSheet = ({ onPick, onClose }) => {
         <ActionButton
           kind="plain"
           icon="edit-2"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           label={t('messages.templates.manage')}
           onPress={() => leaveFor('Templates')}
           style={{ margin: space.near }}

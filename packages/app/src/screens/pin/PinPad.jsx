@@ -119,7 +119,11 @@ const useStyles = themedStyles(colors => ({
     gap: space.near,
     paddingHorizontal: space.wide
   },
-  head: { alignItems: 'center', gap: space.near },
+  head: {
+    alignItems: 'center',
+    gap: space.near,
+    marginHorizontal: -space.gutter
+  },
   // Room for two lines, so that an error does not move the keys.
   hint: { minHeight: 36, fontSize: 14 },
   entry: {

@@ -10,7 +10,7 @@ import { Caption } from '../../components/Typography';
 import { formatDuration } from '../../rules/times';
 import { useIsInCall } from '../../store/calls';
 import { usePlayback } from '../../store/playback';
-import { size, space, themedStyles } from '../../theme';
+import { BAR_TEXT_SCALE, size, space, themedStyles } from '../../theme';
 
 /** Stops the sound when the user leaves the screen, or the lock covers it. */
 export const useStopOnLeaving = () => {
@@ -61,7 +61,7 @@ export const PlaybackPosition = ({ recording, style, children }) => {
         disabled={useIsInCall()}
         onSeek={seconds => seek(recording, seconds)}
       />
-      <Caption style={styles.time}>
+      <Caption style={styles.time} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
         {[positionSec, recording.durationSec].map(formatDuration).join(' / ')}
       </Caption>
     </View>

@@ -5,7 +5,7 @@ import { Touchable } from '../../components/Controls';
 import { Body, Glyph } from '../../components/Typography';
 import { useCalls } from '../../store/calls';
 import { useVoicemail } from '../../store/voicemail';
-import { size, space } from '../../theme';
+import { BAR_TEXT_SCALE, size, space } from '../../theme';
 
 export const VoicemailButton = () => {
   const { t } = useTranslation();
@@ -26,7 +26,11 @@ export const VoicemailButton = () => {
     >
       <Glyph name="voicemail" size={26} color={color} />
       {newCount > 0 && (
-        <Body color={color} weight="bold">
+        <Body
+          color={color}
+          weight="bold"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {newCount}
         </Body>
       )}

@@ -1,0 +1,2 @@
+export const postOf = ({ position, department }) =>
+  [position, department].filter(Boolean).join(' · ');
