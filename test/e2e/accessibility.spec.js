@@ -116,6 +116,8 @@ test('the arrows go through a long list in order, and Tab leaves it', async ({
     await expect(personRow(page, name)).toBeFocused();
   }
   await tabTo(tab(page, 'Keypad'));
+  await page.keyboard.press('Shift+Tab');
+  await expect(personRow(page, names[39])).toBeFocused();
 });
 
 test('axe finds no serious fault in sign-in, a call, the tabs or Settings', async ({

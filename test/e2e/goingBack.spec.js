@@ -69,3 +69,20 @@ test('Back and Escape spare what lies under a call, and do not pass the lock', a
   await expect(heading(page, 'Enter your PIN')).toBeVisible();
   await expect(page.getByRole('heading')).toHaveCount(1);
 });
+
+test('a click beside a sheet or a menu closes it', async ({
+  openApp,
+  organisation: { aziz }
+}) => {
+  const page = await openApp(aziz, { viewport: { width: 1280, height: 720 } });
+  for (const [tab, opener] of [
+    ['Messages', 'Templates and categories'],
+    ['Directory', 'Department']
+  ]) {
+    await openTab(page, tab);
+    await button(page, opener).click();
+    await button(page, 'Close').hover();
+    await page.mouse.click(1200, 500);
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+});

@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View
+} from 'react-native';
 
 import { ActionButton, ButtonRow, IconButton } from './Controls';
 import { useIsConcealed } from './Layers';
@@ -11,8 +17,8 @@ import { size, space, themedStyles } from '../theme';
 import { useBrowserBack } from './goingBack';
 
 /**
- * Shown while mounted. With `closeLabel` it ends in a button that closes it.
- * A Modal lies over everything, so it yields to calls.
+ * Shown while mounted. With `closeLabel` it ends in a button that closes it,
+ * as a tap beside it does. A Modal lies over everything, so it yields to calls.
  */
 export const Dialog = ({ title, closeLabel, onClose, children }) => {
   const styles = useStyles();
@@ -28,6 +34,15 @@ export const Dialog = ({ title, closeLabel, onClose, children }) => {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        {closeLabel && (
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={null}
+            onPress={onClose}
+            style={styles.outside}
+          />
+        )}
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.dialog}
@@ -144,6 +159,7 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center',
     backgroundColor: colors.scrim
   },
+  outside: { position: 'absolute', inset: 0, cursor: 'auto' },
   dialog: {
     flexGrow: 0,
     width: '90%',

@@ -7,7 +7,7 @@ import SelectDropdown from 'react-native-select-dropdown';
 import { IconButton } from './Controls';
 import { useIsConcealed } from './Layers';
 import { Body, Caption, Glyph } from './Typography';
-import { useMenuFocus } from './focus';
+import { hasRealKeys, useMenuFocus } from './focus';
 import {
   BAR_TEXT_SCALE,
   fonts,
@@ -22,6 +22,8 @@ import { scaledText } from './textScale';
 /** A TextInput in the app's type. Its frame shows the focus. */
 export const BareInput = ({ as: Input = TextInput, style, ...props }) => (
   <Input
+    // Enter gives up the focus only to put a keyboard away.
+    blurOnSubmit={hasRealKeys() ? false : undefined}
     placeholderTextColor={useTheme().colors.inkMuted}
     style={scaledText([useStyles().input, style], props)}
     {...props}

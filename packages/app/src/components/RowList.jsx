@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useRowKeys } from './focus';
+import { useRowKeys } from './useRowKeys';
 import { size, space } from '../theme';
 
 const PAGE_ROWS = 200;

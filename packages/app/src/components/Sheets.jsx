@@ -1,7 +1,7 @@
-import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Controls';
@@ -11,6 +11,26 @@ import { useHeldFocus, useReturnedFocus } from './focus';
 import { useBackKey } from './goingBack';
 import { size, themedStyles } from '../theme';
 
+// The library's own spring comes to rest long after the sheet has gone.
+const SLIDE = { duration: 250 };
+
+const UNSPOKEN = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null
+};
+
+const Scrim = ({ style, ...props }) => (
+  <BottomSheetBackdrop
+    {...props}
+    {...UNSPOKEN}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={1}
+    style={[style, useStyles().scrim]}
+  />
+);
+
 /**
  * A bottom sheet, shown while mounted. A RowList inside it needs `inSheet`, and
  * inputs must be SheetInput.
@@ -19,8 +39,8 @@ export const Sheet = ({ title, height = '85%', onClose, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const sheet = useRef(null);
-
   const isConcealed = useIsConcealed();
   const holdFocus = useHeldFocus();
 
@@ -38,23 +58,16 @@ export const Sheet = ({ title, height = '85%', onClose, children }) => {
   return (
     <BottomSheetModal
       ref={sheet}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
+      {...UNSPOKEN}
       snapPoints={[height]}
       enableDynamicSizing={false}
       keyboardBehavior="extend"
       topInset={insets.top}
       handleComponent={null}
       backgroundComponent={null}
-      backdropComponent={() => (
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, styles.scrim]}
-        />
-      )}
+      backdropComponent={Scrim}
+      animationConfigs={SLIDE}
+      style={{ marginHorizontal: Math.max(0, width - size.list) / 2 }}
       onDismiss={onClose}
     >
       <View
@@ -77,9 +90,6 @@ const useStyles = themedStyles(colors => ({
   scrim: { backgroundColor: colors.scrim },
   sheet: {
     flex: 1,
-    width: '100%',
-    maxWidth: size.list,
-    alignSelf: 'center',
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
     backgroundColor: colors.page

@@ -3,6 +3,5 @@ export const hasRealKeys = () => false;
 export const useHeldFocus = () => undefined;
 export const useReturnedFocus = () => {};
 export const useRememberedFocus = () => undefined;
-export const useRowKeys = () => {};
 export const useMenuFocus = () => undefined;
 export const spaceKeyProps = () => undefined;

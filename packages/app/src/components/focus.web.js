@@ -1,10 +1,7 @@
 import { createFocusTrap } from 'focus-trap';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
-const STOPS = ':is([tabindex="0"], input):not(:disabled)';
-const ARROW_STEPS = { ArrowDown: 1, ArrowUp: -1 };
-
-const refocus = element => element?.focus({ preventScroll: true });
+export const refocus = element => element?.focus({ preventScroll: true });
 
 /** Whether a field can take the focus without a keyboard covering the screen. */
 export const hasRealKeys = () => !matchMedia('(pointer: coarse)').matches;
@@ -12,7 +9,8 @@ export const hasRealKeys = () => !matchMedia('(pointer: coarse)').matches;
 /** Gives the ref for a view that takes the focus and keeps it. */
 export const useHeldFocus = () => {
   const [view, setView] = useState(null);
-  useEffect(() => {
+  // Lets go before a field of the next screen asks for the focus.
+  useLayoutEffect(() => {
     if (!view) return;
     const trap = createFocusTrap(view, {
       initialFocus: (hasRealKeys() && view.querySelector('input')) || undefined,
@@ -46,46 +44,6 @@ export const useRememberedFocus = isConcealed => {
     last.current = target.matches(':focus-visible') ? target : null;
   };
 };
-
-const middleOf = element => {
-  const { top, bottom } = element.getBoundingClientRect();
-  return Math.round((top + bottom) / 2);
-};
-
-const moveAmongRows = event => {
-  const { key, shiftKey, target, currentTarget: list } = event;
-  const step = key === 'Tab' ? (shiftKey ? -1 : 1) : ARROW_STEPS[key];
-  if (!step || (key !== 'Tab' && target.matches('input'))) return;
-  const stops = [...list.querySelectorAll(STOPS)];
-  if (step < 0) stops.reverse();
-  const drawn = [...stops].sort((a, b) => step * (middleOf(a) - middleOf(b)));
-  const ahead = drawn.slice(drawn.indexOf(target) + 1);
-  const { top, bottom } = list.getBoundingClientRect();
-  const next = ahead.find(stop =>
-    key === 'Tab'
-      ? middleOf(stop) > top && middleOf(stop) < bottom
-      : middleOf(stop) !== middleOf(target)
-  );
-  if (next) {
-    event.preventDefault();
-    refocus(next);
-    next.scrollIntoView({ block: 'nearest' });
-  } else if (key === 'Tab') {
-    // From the document's last row, the browser's own step leaves the list.
-    refocus(stops.at(-1));
-  }
-};
-
-/**
- * Tab visits the rows in view and then leaves the list, and the arrows go
- * through all of it. Recycled rows are in no order in the document.
- */
-export const useRowKeys = (list, isDrawn) =>
-  useEffect(() => {
-    const scroller = list.current?.getScrollableNode();
-    scroller?.addEventListener('keydown', moveAmongRows);
-    return () => scroller?.removeEventListener('keydown', moveAmongRows);
-  }, [list, isDrawn]);
 
 /**
  * Gives the ref for the text of a drop-down's chosen option. The library leaves

@@ -79,6 +79,8 @@ export const KeypadScreen = ({ navigation, route }) => {
           autoCorrect={false}
           value={number}
           onChangeText={replace}
+          // Or a held Enter would bring the last number back and dial it.
+          blurOnSubmit
           onSubmitEditing={submit}
           style={[styles.number, number.length > 10 && styles.longNumber]}
         />

@@ -43,7 +43,7 @@ export const PinPad = ({
     if (digits.length === length) submit(digits);
   };
 
-  const canContinue = !length && pin.length >= MIN_PIN_LENGTH;
+  const canContinue = !isBlocked && !length && pin.length >= MIN_PIN_LENGTH;
   const append = digits => change(pin + digits);
   const erase = () => change(pin.slice(0, -1));
   useLooseKeys({
