@@ -92,6 +92,10 @@ test('signs in, calls, transfers and messages by keyboard alone', async ({
   await expectToLendFocus(bubble(page, 'You, Salom', 'Sent'));
   await pressByKeys(button(page, 'Back'));
   await expect(button(page, 'New message')).toBeFocused();
+
+  await pressByKeys(button(page, 'Settings'));
+  await pressByKeys(button(page, 'Back'));
+  await expect(button(page, 'Settings')).toBeFocused();
 });
 
 test('the arrows go through a long list in order, and Tab leaves it', async ({

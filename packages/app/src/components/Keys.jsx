@@ -80,7 +80,7 @@ export const HandsetKey = ({
   return (
     <Touchable
       aria-label={label}
-      style={[styles.captioned, captioned && styles.third]}
+      style={[styles.captioned, captioned ? styles.third : styles.roundRing]}
       {...props}
     >
       <View style={[styles.handset, ends && styles.handsetEnds]}>
@@ -167,6 +167,7 @@ const useStyles = themedStyles(colors => ({
   handset: { ...circle(64), backgroundColor: colors.answer },
   handsetEnds: { backgroundColor: colors.hangUp },
   hungUp: { transform: [{ rotate: '135deg' }] },
+  roundRing: { borderRadius: 32, outlineOffset: 2 },
   third: { width: '33.3%' },
   control: { gap: 2, paddingHorizontal: 2 },
   controlFace: circle(56)

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, Switch, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { roomForRing, Touchable } from './Controls';
 import { Body, Caption, Glyph } from './Typography';
@@ -16,7 +16,14 @@ export const SwitchOption = ({ label, hint, value, onChange }) => {
   const { colors } = useTheme();
   return (
     <View style={styles.option}>
-      <OptionText label={label} hint={hint} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.switchWords}
+      >
+        <OptionText label={label} hint={hint} />
+      </Pressable>
       <Switch
         aria-label={label}
         value={value}
@@ -62,6 +69,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.gutter
+  },
+  switchWords: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center'
   },
   text: { flex: 1, gap: 2 },
   fact: {

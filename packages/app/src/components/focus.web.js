@@ -37,7 +37,9 @@ export const useRememberedFocus = isConcealed => {
   const last = useRef(null);
   useEffect(() => {
     if (!isConcealed && document.activeElement === document.body) {
-      refocus(last.current);
+      // Of views uncovered together, the outermost knows best and goes last.
+      const element = last.current;
+      queueMicrotask(() => refocus(element));
     }
   }, [isConcealed]);
   return ({ target }) => {
