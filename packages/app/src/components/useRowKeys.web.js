@@ -27,8 +27,12 @@ const isShownBy = list => {
 const enterRows = (list, { key, shiftKey, target }) => {
   if (key !== 'Tab' || list.contains(target)) return;
   const step = shiftKey ? -1 : 1;
-  const toEdge = () =>
+  const { scrollTop } = list;
+  const toEdge = () => {
+    // The browser has already scrolled to the row of its own choice.
+    list.scrollTop = scrollTop;
     refocus(inDrawnOrder(stopsOf(list, step), step).find(isShownBy(list)));
+  };
   list.addEventListener('focusin', toEdge, {
     once: true,
     signal: AbortSignal.timeout(0)
