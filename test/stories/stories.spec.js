@@ -1,17 +1,27 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from '../support/fixtures.js';
-import { faultsOn } from '../support/inspection.js';
+import { faultsOn, findCutText } from '../support/inspection.js';
 
 const FOLDER = 'packages/app/storybook-static';
 const ORIGIN = 'http://127.0.0.1:6006';
 
-// Between them: every width, language and theme.
+const cutTextOn = page => page.evaluate(findCutText);
+
+// Between them: every width, language and theme, and large text.
 const VARIANTS = [
   { width: 320, language: 'uz-Latn', theme: 'light' },
   { width: 390, language: 'ru', theme: 'dark' },
   { width: 820, language: 'uz-Cyrl', theme: 'light' },
-  { width: 1280, language: 'en', theme: 'dark' }
+  { width: 1280, language: 'en', theme: 'dark' },
+  // Without axe, which misreads the name of a tall row that is half in view.
+  {
+    width: 360,
+    language: 'uz-Cyrl',
+    theme: 'dark',
+    fontSize: 32,
+    inspect: cutTextOn
+  }
 ];
 
 const storyIds = () =>
@@ -41,13 +51,23 @@ const expectDrawn = (page, id) =>
     id
   ).toBeVisible();
 
-for (const { width, language, theme } of VARIANTS) {
-  test(`every story is drawn, translated and accessible at ${width} wide, ${language}, ${theme}`, async ({
+for (const {
+  width,
+  language,
+  theme,
+  fontSize = 16,
+  inspect = faultsOn
+} of VARIANTS) {
+  test(`every story is drawn without a fault at ${width} wide, ${language}, ${theme}, text ${fontSize}`, async ({
     newDevice
   }) => {
     const page = await newDevice({
       viewport: { width, height: 720 },
       reducedMotion: 'reduce'
+    });
+    const browserSettings = await page.context().newCDPSession(page);
+    await browserSettings.send('Page.setFontSizes', {
+      fontSizes: { standard: fontSize }
     });
     await page.route(`${ORIGIN}/**`, route =>
       route.fulfill({ path: FOLDER + new URL(route.request().url()).pathname })
@@ -60,17 +80,19 @@ for (const { width, language, theme } of VARIANTS) {
       line => line.type() === 'error' && logged.push(line.text())
     );
 
-    const ids = storyIds();
     await page.goto(
-      `${ORIGIN}/iframe.html?id=${ids.at(-1)}&globals=language:${language};theme:${theme}`
+      `${ORIGIN}/iframe.html?id=components-families--typography&globals=language:${language};theme:${theme}`
     );
-    await expectDrawn(page);
+    await expect(page.getByText('Ғайрат')).toHaveCSS(
+      'font-size',
+      `${fontSize}px`
+    );
 
     const faults = {};
-    for (const id of ids) {
+    for (const id of storyIds()) {
       expect(await showStory(page, id), id).toBe('success');
       await expectDrawn(page, id);
-      const found = [...(await faultsOn(page)), ...logged.splice(0)];
+      const found = [...(await inspect(page)), ...logged.splice(0)];
       if (found.length > 0) faults[id] = found;
     }
     expect(faults).toEqual({});

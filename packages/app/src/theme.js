@@ -66,6 +66,8 @@ export const size = {
 
 // Bars and keys have no room to grow into, so their words grow only this much.
 export const BAR_TEXT_SCALE = 1.3;
+// Titles and banners stop before they push the content off the screen.
+export const TITLE_TEXT_SCALE = 1.6;
 
 // One family a weight: Android picks no weight within a loaded family.
 export const fonts = {
@@ -78,8 +80,6 @@ export const ThemeContext = createContext(themes.light);
 export const useTheme = () => useContext(ThemeContext);
 
 export const useIsWide = () => useWindowDimensions().width >= 768;
-export const useHasLargeText = () =>
-  useWindowDimensions().fontScale > BAR_TEXT_SCALE;
 
 /** Makes a hook that gives `describe(colors)` as styles, built once a theme. */
 export const themedStyles = describe => {

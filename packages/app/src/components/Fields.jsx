@@ -1,13 +1,13 @@
 import { useField } from 'formik';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import SelectDropdown from 'react-native-select-dropdown';
 
 import { IconButton } from './Controls';
-import { useIsConcealed } from './Panes';
+import { useIsConcealed } from './Layers';
 import { Body, Caption, Glyph } from './Typography';
-import { useMenuFocus } from './focus';
+import { hasRealKeys, useMenuFocus } from './focus';
 import {
   BAR_TEXT_SCALE,
   fonts,
@@ -16,12 +16,16 @@ import {
   themedStyles,
   useTheme
 } from '../theme';
+import { useBrowserBack } from './goingBack';
+import { scaledText } from './textScale';
 
 /** A TextInput in the app's type. Its frame shows the focus. */
 export const BareInput = ({ as: Input = TextInput, style, ...props }) => (
   <Input
+    // Enter gives up the focus only to put a keyboard away.
+    blurOnSubmit={hasRealKeys() ? false : undefined}
     placeholderTextColor={useTheme().colors.inkMuted}
-    style={[useStyles().input, style]}
+    style={scaledText([useStyles().input, style], props)}
     {...props}
   />
 );
@@ -46,13 +50,16 @@ const Labelled = ({ label, note, error, style, children }) => {
   );
 };
 
-/** With `limit` it counts the characters, but cuts nothing off. */
+/**
+ * With `limit` it counts the characters, but cuts nothing off. Enter leads to
+ * the field whose ref is `next`.
+ */
 export const Field = ({
   label,
   limit,
   error,
   trailing,
-  onBlur,
+  next,
   style,
   ...props
 }) => {
@@ -76,11 +83,11 @@ export const Field = ({
           aria-label={label}
           aria-invalid={Boolean(error)}
           onFocus={() => setFocused(true)}
-          onBlur={() => {
-            setFocused(false);
-            onBlur?.();
-          }}
+          onBlur={() => setFocused(false)}
           style={[styles.framedInput, props.multiline && styles.multiline]}
+          enterKeyHint={next && 'next'}
+          submitBehavior={next && 'submit'}
+          onSubmitEditing={next && (() => next.current.focus())}
           {...props}
         />
         {trailing}
@@ -160,21 +167,27 @@ export const SearchField = ({
   );
 };
 
-const ChosenOption = ({ menuName, label }) => (
-  <Body ref={useMenuFocus(menuName)} color="accent" weight="medium">
-    {label}
-  </Body>
-);
+/** Mounted for as long as the menu is open. */
+const ChosenOption = ({ menuName, label, onClose }) => {
+  useBrowserBack(onClose);
+  return (
+    <Body ref={useMenuFocus(menuName)} color="accent" weight="medium">
+      {label}
+    </Body>
+  );
+};
 
 /** One of a few `{ value, label }` options, in a drop-down. */
 export const Dropdown = ({ label, options, value, onChange, style }) => {
   const styles = useStyles();
+  const menu = useRef(null);
   const chosen = options.find(option => option.value === value);
   return (
     <Labelled label={label} style={style}>
       <SelectDropdown
         // Its menu is a Modal, which would stay over a call or the lock.
         key={useIsConcealed()}
+        ref={menu}
         disableAutoScroll
         statusBarTranslucent
         data={options}
@@ -195,8 +208,12 @@ export const Dropdown = ({ label, options, value, onChange, style }) => {
         )}
         renderItem={option => (
           <View role="button" aria-label={option.label} style={styles.menuItem}>
-            {option === chosen ? (
-              <ChosenOption menuName={label} {...option} />
+            {option.value === value ? (
+              <ChosenOption
+                menuName={label}
+                label={option.label}
+                onClose={() => menu.current.closeDropdown()}
+              />
             ) : (
               <Body>{option.label}</Body>
             )}
@@ -239,6 +256,7 @@ const useStyles = themedStyles(colors => ({
   wrong: { borderColor: colors.negative },
   framedInput: { paddingHorizontal: space.near },
   multiline: {
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
     minHeight: 110,
     paddingVertical: space.near,
     textAlignVertical: 'top'
@@ -253,6 +271,7 @@ const useStyles = themedStyles(colors => ({
   },
   select: {
     borderRadius: 8,
+    gap: space.tight,
     paddingHorizontal: space.near,
     justifyContent: 'space-between'
   },

@@ -6,6 +6,7 @@ import { Page } from './Panes';
 import { Portrait } from './Portraits';
 import { Body, Caption, Title } from './Typography';
 import { BAR_TEXT_SCALE, size, space, themedStyles } from '../theme';
+import { useBrowserBack } from './goingBack';
 
 export const PillHeader = ({ name, detail, status, statusColor, children }) => {
   const styles = useStyles();
@@ -29,7 +30,11 @@ export const PillHeader = ({ name, detail, status, statusColor, children }) => {
           >
             {detail}
             {' · '}
-            <Caption role="status" color={statusColor}>
+            <Caption
+              role="status"
+              color={statusColor}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            >
               {status}
             </Caption>
           </Caption>
@@ -40,8 +45,10 @@ export const PillHeader = ({ name, detail, status, statusColor, children }) => {
   );
 };
 
+/** A browser's own Back presses it too. */
 export const BackButton = ({ onPress }) => {
   const { t } = useTranslation();
+  useBrowserBack(onPress);
   return (
     <IconButton icon="arrow-left" label={t('common.back')} onPress={onPress} />
   );
@@ -57,7 +64,11 @@ export const TitleHeader = ({ title, subtitle, onBack, children }) => {
         <Title numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {title}
         </Title>
-        {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
+        {subtitle ? (
+          <Caption numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {subtitle}
+          </Caption>
+        ) : null}
       </View>
       {children}
     </View>

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { Touchable } from './Controls';
 import { Body, Caption } from './Typography';
 import { spokenName } from './spokenName';
-import { size, space, themedStyles, useHasLargeText } from '../theme';
+import { size, space, themedStyles } from '../theme';
+import { useDayNames } from './useDayNames';
+import { useHasLargeText } from './useHasLargeText';
 
 /**
  * `children` stand under the title. `trailing` is part of the row's button,
@@ -30,6 +32,7 @@ export const ListRow = ({
       <Touchable
         aria-label={spokenName(title, subtitle)}
         pressedStyle={styles.pressed}
+        hoveredStyle={!selected && styles.pressed}
         style={[styles.main, actions && styles.beforeActions]}
         {...props}
       >
@@ -54,6 +57,10 @@ export const SectionHeading = ({ style, children }) => (
   <Caption role="heading" weight="medium" style={[useStyles().heading, style]}>
     {children}
   </Caption>
+);
+
+export const DayHeading = ({ day }) => (
+  <SectionHeading>{useDayNames().dayOf(day)}</SectionHeading>
 );
 
 const useStyles = themedStyles(colors => ({

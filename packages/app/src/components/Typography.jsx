@@ -1,7 +1,8 @@
 import Feather from '@expo/vector-icons/Feather';
 import { StyleSheet, Text } from 'react-native';
 
-import { fonts, useTheme } from '../theme';
+import { fonts, TITLE_TEXT_SCALE, useTheme } from '../theme';
+import { scaledText } from './textScale';
 
 export const Body = ({
   color = 'ink',
@@ -11,12 +12,15 @@ export const Body = ({
   ...props
 }) => (
   <Text
-    style={[
-      styles.body,
-      { color: useTheme().colors[color], fontFamily: fonts[weight] },
-      centered && styles.centered,
-      style
-    ]}
+    style={scaledText(
+      [
+        styles.body,
+        { color: useTheme().colors[color], fontFamily: fonts[weight] },
+        centered && styles.centered,
+        style
+      ],
+      props
+    )}
     {...props}
   />
 );
@@ -25,11 +29,10 @@ export const Caption = ({ style, ...props }) => (
   <Body color="inkMuted" style={[styles.caption, style]} {...props} />
 );
 
-/** Grows less than body text, as the systems' own titles do. */
 export const Title = ({ style, ...props }) => (
   <Body
     role="heading"
-    maxFontSizeMultiplier={1.6}
+    maxFontSizeMultiplier={TITLE_TEXT_SCALE}
     weight="bold"
     style={[styles.title, style]}
     {...props}

@@ -1,32 +1,27 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { PhoneKeys } from '../../components/Keys';
-import { useIsConcealed } from '../../components/Panes';
 import { Body } from '../../components/Typography';
+import { useBackKey } from '../../components/goingBack';
+import { useLooseKeys } from '../../components/useLooseKeys';
 import { useCalls } from '../../store/calls';
 import { BAR_TEXT_SCALE, space, themedStyles } from '../../theme';
-import { onLooseKeys } from '../keypad/looseKeys';
 
 const SHOWN_TONES = 16;
 
 /** Sends keys down the call, for menus and conference codes. */
-export const ToneKeypad = ({ call }) => {
+export const ToneKeypad = ({ call, onClose }) => {
   const styles = useStyles();
   const sendDtmf = useCalls(state => state.sendDtmf);
   const [sent, setSent] = useState('');
-  const isConcealed = useIsConcealed();
-  const send = useCallback(
-    text => {
-      const tones = text.replace(/[^\d*#]/g, '');
-      sendDtmf(call.id, tones);
-      setSent(earlier => (earlier + tones).slice(-SHOWN_TONES));
-    },
-    [call.id, sendDtmf]
-  );
-  useEffect(() => {
-    if (!isConcealed) return onLooseKeys({ onText: send });
-  }, [isConcealed, send]);
+  const send = text => {
+    const tones = text.replace(/[^\d*#]/g, '');
+    sendDtmf(call.id, tones);
+    setSent(earlier => (earlier + tones).slice(-SHOWN_TONES));
+  };
+  useBackKey(onClose);
+  useLooseKeys({ onText: send });
 
   return (
     <View style={styles.keypad}>

@@ -8,8 +8,9 @@ import { ActionButton } from '../../components/Controls';
 import { Sheet } from '../../components/Sheets';
 import { Caption } from '../../components/Typography';
 import { isSteady } from '../../rules/callScreen';
+import { numbersOfEmployee } from '../../rules/callerName';
 import { useCalls } from '../../store/calls';
-import { space } from '../../theme';
+import { BAR_TEXT_SCALE, space } from '../../theme';
 import { EmployeePicker } from '../directory/EmployeePicker';
 
 const MODES = ['blind', 'attended'];
@@ -20,6 +21,7 @@ const JoinButton = ({ other, onPress }) => {
     <ActionButton
       kind="outlined"
       icon="git-merge"
+      maxFontSizeMultiplier={BAR_TEXT_SCALE}
       label={t('calls.transfer.join', { name: useCaller(other).title })}
       disabled={!isSteady(other)}
       onPress={onPress}
@@ -58,11 +60,13 @@ export const TransferSheet = ({ call, other, onClose }) => {
             }))}
           />
         )}
-        <Caption>{t(`calls.transfer.hints.${mode}`)}</Caption>
+        <Caption maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {t(`calls.transfer.hints.${mode}`)}
+        </Caption>
       </View>
       <EmployeePicker
         inSheet
-        onPick={({ extension, phones }) => pick(extension || phones[0] || '')}
+        onPick={employee => pick(numbersOfEmployee(employee)[0] ?? '')}
         onPickNumber={pick}
       />
     </Sheet>

@@ -1,3 +1,4 @@
+import lowerFirst from 'lodash/lowerFirst';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -7,9 +8,11 @@ import { useManualRefresh } from './useManualRefresh';
 import { Chip } from '../../components/Choices';
 import { IconButton } from '../../components/Controls';
 import { Caption } from '../../components/Typography';
-import { formatClock, formatDay } from '../../rules/times';
+import { useDayNames } from '../../components/useDayNames';
+import { isFiltered } from '../../rules/directoryFilters';
+import { formatClock } from '../../rules/times';
 import { useDirectory } from '../../store/directory';
-import { size, space, useTheme } from '../../theme';
+import { BAR_TEXT_SCALE, size, space, useTheme } from '../../theme';
 
 const RefreshButton = () => {
   const { t } = useTranslation();
@@ -37,13 +40,14 @@ const RefreshButton = () => {
 };
 
 const LastUpdated = () => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { dayOf } = useDayNames();
   const updatedAt = useDirectory(state => state.updatedAt);
   return (
-    <Caption style={styles.updated}>
+    <Caption style={styles.updated} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
       {updatedAt
         ? t('directory.lastUpdated', {
-            day: formatDay(updatedAt, i18n),
+            day: lowerFirst(dayOf(updatedAt)),
             time: formatClock(updatedAt)
           })
         : t('directory.partial')}
@@ -68,7 +72,10 @@ export const DirectoryTools = memo(({ filters, onFilter }) => {
               aria-label={value ? `${name}: ${value}` : name}
               selected={Boolean(value)}
               onPress={() => setOpenField(field)}
-              style={styles.chip}
+              style={[
+                styles.chip,
+                !value && isFiltered(filters) && styles.whole
+              ]}
             />
           );
         })}
@@ -96,6 +103,7 @@ const styles = StyleSheet.create({
     paddingRight: space.near
   },
   chip: { flexShrink: 1, minWidth: 2 * size.touch, maxWidth: '50%' },
+  whole: { flexShrink: 0 },
   refresh: { marginLeft: 'auto' },
   unseen: { opacity: 0 },
   updated: { paddingHorizontal: space.gutter, paddingBottom: space.tight }
