@@ -31,6 +31,8 @@ test('acceptance 5: an unanswered call is missed in History, and a notification 
     { title: 'Incoming call', body: 'Dilnoza Karimova', silent: false },
     { title: 'Missed call', body: 'Dilnoza Karimova', silent: false }
   ]);
+  const history = page.getByRole('tab', { name: 'History' });
+  await expect(history).toHaveAccessibleDescription('1 missed');
   await tapLastAlert(page);
   await expect(historyRows(page)).toHaveAccessibleName(/Missed.*, Incoming/);
 });

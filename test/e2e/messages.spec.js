@@ -48,8 +48,12 @@ test('acceptance 11: a template is edited, sent and forwarded to two colleagues'
   await pick(page, [dilnoza, olga]);
   await button(page, 'Forward').click();
 
-  await expect(tab(colleagues[0], 'Messages, 2 unread')).toBeVisible();
-  await expect(tab(colleagues[1], 'Messages, 1 unread')).toBeVisible();
+  await expect(tab(colleagues[0], 'Messages')).toHaveAccessibleDescription(
+    '2 unread'
+  );
+  await expect(tab(colleagues[1], 'Messages')).toHaveAccessibleDescription(
+    '1 unread'
+  );
   for (const colleague of colleagues) {
     await openThread(colleague, aziz);
     await expect(
@@ -151,7 +155,7 @@ test('a long thread opens at its end on a tablet, and keeps the reader’s place
   }).toPass({ intervals: [0] });
 
   await write(group, 'Строка 122');
-  await expect(tab(page, 'Messages, 1 unread')).toBeVisible();
+  await expect(tab(page, 'Messages')).toHaveAccessibleDescription('1 unread');
   await expect(line(1)).toBeInViewport();
   await button(page, 'Go to the newest message').click();
   await expect(line(122)).toBeInViewport({ ratio: 1 });

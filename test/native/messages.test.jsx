@@ -7,7 +7,8 @@ const findButton = name => screen.findByRole('button', { name });
 
 const openOlgasThread = async world => {
   await act(async () => world.writeToAziz(people.olga, 'Договор готов'));
-  await press(/^Messages, 1 unread/, 'tab');
+  await screen.findByRole('tab', { value: { text: '1 unread' } });
+  await press('Messages', 'tab');
   await press(/^Ольга Петрова, Договор готов.*, 1 unread/);
 };
 

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { press, renderApp } from './renderApp';
+import { createScriptedWorld } from '../../dev/scripted/world.js';
 
 const statuses = session =>
   session.history.getState().records.map(record => record.status);
@@ -23,6 +24,25 @@ test('a push that arrives after its call was cancelled gives one missed row and 
   expect([...adapters.alerts.shown.values()]).toMatchObject([
     { title: 'Missed call', body: 'Dilnoza Karimova' }
   ]);
+});
+
+test('a missed call is counted, also after a restart, until History is opened', async () => {
+  const world = createScriptedWorld();
+  const { session } = await world.launch();
+  world.phones.dilnoza.hangup(await world.phones.dilnoza.call('2040'));
+  await waitFor(() =>
+    expect(session.missedCalls.getState().ids).toHaveLength(1)
+  );
+  await session.close();
+
+  await renderApp({ world, signIn: false });
+  const counted = ['tab', { name: 'History', value: { text: '1 missed' } }];
+  await screen.findByRole(...counted);
+  expect(world.adapters.alerts.shown.size).toBe(1);
+
+  await press('History', 'tab');
+  await waitFor(() => expect(screen.queryByRole(...counted)).toBeNull());
+  expect(world.adapters.alerts.shown.size).toBe(0);
 });
 
 test('a pushed call whose end is never reported is missed once the gateway has let go', async () => {

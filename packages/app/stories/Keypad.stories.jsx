@@ -5,6 +5,10 @@ export default { title: 'Screens/Keypad', component: Navigation };
 
 export const Registered = scene();
 
+export const MissedCalls = scene(({ session }) =>
+  Promise.all(['first', 'second'].map(session.missedCalls.getState().add))
+);
+
 export const Suggestions = onTab('Keypad', () => ({ number: '21' }));
 
 export const BadNumber = onTab('Keypad', () => ({ number: '20a5' }));

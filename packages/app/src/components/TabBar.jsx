@@ -1,21 +1,29 @@
+import { useId } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Touchable } from './Controls';
 import { CountBadge } from './Notices';
 import { Caption, Glyph } from './Typography';
-import { spokenName } from './spokenName';
 import { size, themedStyles } from '../theme';
 
 const TabItem = ({ tab, isCurrent, onPress }) => {
   const styles = useStyles();
   const { icon, label, count = 0, countLabel } = tab;
   const hasRoomToGrow = useWindowDimensions().width >= 360;
+  const badgeId = useId();
+  // The name stays the same for voice control. Browsers read the first of
+  // these, and phones the second.
+  const spokenCount = count > 0 && {
+    'aria-describedby': badgeId,
+    accessibilityValue: { text: countLabel }
+  };
   const color = isCurrent ? 'accent' : 'inkMuted';
   return (
     <Touchable
       role="tab"
-      aria-label={spokenName(label, count > 0 && countLabel)}
+      aria-label={label}
+      {...spokenCount}
       aria-selected={isCurrent}
       onPress={onPress}
       style={styles.tab}
@@ -23,7 +31,12 @@ const TabItem = ({ tab, isCurrent, onPress }) => {
       <View>
         <Glyph name={icon} color={color} />
         {count > 0 && (
-          <View style={styles.countArea}>
+          <View
+            id={badgeId}
+            role="img"
+            aria-label={countLabel}
+            style={styles.countArea}
+          >
             <CountBadge count={count} />
           </View>
         )}

@@ -15,6 +15,7 @@ import {
 } from '../screens';
 import { MicrophoneBanner } from '../screens/calls/MicrophoneBanner';
 import { useUnreadCount } from '../screens/messages/useUnreadCount';
+import { useMissedCalls } from '../store/missedCalls';
 
 const { Navigator, Screen } = createBottomTabNavigator();
 
@@ -28,8 +29,12 @@ const TABS = [
 
 const AppTabBar = ({ state, navigation }) => {
   const { t } = useTranslation();
-  const count = useUnreadCount();
-  const unread = { count, countLabel: t('common.unread', { count }) };
+  const badge = (key, count) => ({ count, countLabel: t(key, { count }) });
+  const missedCount = useMissedCalls(state => state.ids.length);
+  const badges = {
+    History: badge('common.missed', missedCount),
+    Messages: badge('common.unread', useUnreadCount())
+  };
   useBrowserBack(state.index > 0 && navigation.goBack);
   return (
     <TabBar
@@ -37,7 +42,7 @@ const AppTabBar = ({ state, navigation }) => {
         name,
         icon,
         label: t(`common.tabs.${name}`),
-        ...(name === 'Messages' && unread)
+        ...badges[name]
       }))}
       current={state.routes[state.index].name}
       onSelect={name => navigation.navigate(name)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CallDetails } from './history/CallDetails';
 import { HistoryRow } from './history/HistoryRow';
+import { useSeeingMissedCalls } from './history/useSeeingMissedCalls';
 import { ChipTabs } from '../components/Choices';
 import { ActionButton } from '../components/Controls';
 import { ConfirmDialog } from '../components/Dialogs';
@@ -31,6 +32,7 @@ export const HistoryScreen = ({ navigation }) => {
     () => listCalls(records, filter, count),
     [records, filter, count]
   );
+  useSeeingMissedCalls();
 
   const open = useCallback(
     id => (isWide ? select(id) : navigation.navigate('CallDetails', { id })),

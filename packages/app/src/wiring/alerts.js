@@ -1,10 +1,13 @@
 import throttle from 'lodash/throttle';
 
 import { createAlertPermission } from '../store/alertPermission';
+import { createMissedCalls } from '../store/missedCalls';
 
 const BURST_MS = 1000;
 const RINGING_ID = 'ringing';
 const TOGGLES = { calls: 'notifyCalls', messages: 'notifyMessages' };
+
+const missedAlertId = recordId => `missed-${recordId}`;
 
 const wirePermission = (session, { access, adapters }) => {
   const alertPermission = createAlertPermission(adapters.alerts);
@@ -77,7 +80,7 @@ export const wireAlerts = (session, runtime) => {
       name: i18n.t(`alerts.channels.${id}`)
     };
     // The app itself still shows what a refused alert would have told.
-    alerts.show({ ...alert, channel, isSilent }).catch(() => {});
+    return alerts.show({ ...alert, channel, isSilent }).catch(() => {});
   };
 
   const showCall = (call, alert) =>
@@ -89,13 +92,22 @@ export const wireAlerts = (session, runtime) => {
         i18n.t('calls.unknownCaller')
     });
 
-  const alertIfMissed = record =>
-    record.status === 'missed' &&
-    showCall(record, {
-      id: `missed-${record.id}`,
+  const missedCalls = createMissedCalls({
+    storage: session.storage,
+    onSeen: id => alerts.dismiss(missedAlertId(id))
+  });
+  missedCalls.getState().load();
+
+  const alertIfMissed = async record => {
+    if (record.status !== 'missed') return;
+    // The alert comes first, since History may be in view and withdraw it.
+    await showCall(record, {
+      id: missedAlertId(record.id),
       title: i18n.t('alerts.missedCall'),
       destination: { tab: 'History' }
     });
+    missedCalls.getState().add(record.id);
+  };
 
   const announceRinging = call => {
     if (!alerts.announcesRinging) return;
@@ -113,5 +125,9 @@ export const wireAlerts = (session, runtime) => {
       announceRinging
     )
   );
-  return { alertIfMissed, alertPermission: wirePermission(session, runtime) };
+  return {
+    alertIfMissed,
+    missedCalls,
+    alertPermission: wirePermission(session, runtime)
+  };
 };

@@ -1,18 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useIsConcealed } from '../../components/Layers';
 import { unreadCountOf } from '../../rules/mailbox';
 import { useMailbox } from '../../store/mailbox';
-import { useRuntime } from '../../storeHooks';
-
-/** False behind another screen, a call or the lock, and in the background. */
-const useIsInView = () => {
-  const { subscribe, isActive } = useRuntime().adapters.foreground;
-  const isInForeground = useSyncExternalStore(subscribe, isActive);
-  const isFocused = useIsFocused();
-  return !useIsConcealed() && isFocused && isInForeground;
-};
+import { useIsInView } from '../useIsInView';
 
 /**
  * Marks an open thread read while its newest message is before the user's eyes.
