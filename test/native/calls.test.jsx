@@ -28,6 +28,19 @@ test('a call is held, resumed and sent keys', async () => {
   expect(exchange.tonesHeardBy('2045')).toBe('1123#');
 });
 
+test('keys can be sent to a menu that plays before it answers', async () => {
+  const { exchange, session } = await renderApp();
+  const calls = () => session.calls.getState();
+  await act(() => calls().dial('2045'));
+  await sees('Ringing');
+  expect(screen.getByRole('button', { name: 'Keypad' })).toBeDisabled();
+
+  await act(() => calls().follow({ ...calls().calls[0], earlyMedia: true }));
+  await press('Keypad');
+  await press('7');
+  expect(exchange.tonesHeardBy('2045')).toBe('7');
+});
+
 test('the back button leaves the call screen, and a bar leads back', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   await renderCall();

@@ -28,6 +28,9 @@ export const qualityFault = call =>
 export const isSteady = call =>
   isConnected(call) && call.state !== 'transferring';
 
+/** Some menus ask for keys before they answer. */
+export const takesKeys = call => call.state === 'active' || call.earlyMedia;
+
 /** The two calls of an attended transfer, if one is under way. */
 export const consultationOf = calls => {
   const target = calls.find(call => call.consultsFor);

@@ -13,6 +13,7 @@ import { ActionButton, IconButton } from '../components/Controls';
 import { HandsetKey } from '../components/Keys';
 import { Column, Page } from '../components/Panes';
 import { useBackKey } from '../components/goingBack';
+import { takesKeys } from '../rules/callScreen';
 import { useCalls } from '../store/calls';
 import { useLock } from '../store/lock';
 import { BAR_TEXT_SCALE, size, space } from '../theme';
@@ -32,7 +33,7 @@ export const InCallScreen = ({ call, other }) => {
   const portraitSize = usePortraitSize(Boolean(other));
   const [chosenPanel, setPanel] = useState(null);
   const panel = isLocked ? null : chosenPanel;
-  const showsKeypad = panel === 'keypad' && call.state === 'active';
+  const showsKeypad = panel === 'keypad' && takesKeys(call);
 
   const closePanel = () => setPanel(null);
   // The PIN lock lies under this screen.

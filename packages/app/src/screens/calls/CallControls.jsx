@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ControlKey } from '../../components/Keys';
 import { useTextScale } from '../../components/textScale';
-import { isSteady } from '../../rules/callScreen';
+import { isSteady, takesKeys } from '../../rules/callScreen';
 import { canRecord } from '../../rules/recordingPolicy';
 import { useCalls } from '../../store/calls';
 import { useIsRecording, useRecorder } from '../../store/recorder';
@@ -49,7 +49,7 @@ export const CallControls = ({ call, behindPin, onKeypad, onTransfer }) => {
       <ControlKey
         icon="grid"
         label={t('common.tabs.Keypad')}
-        disabled={call.state !== 'active'}
+        disabled={!takesKeys(call)}
         onPress={behindPin(onKeypad)}
       />
       <SpeakerKey />
