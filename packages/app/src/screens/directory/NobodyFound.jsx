@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, LoadingState } from '../../components/Notices';
 import { useDirectory } from '../../store/directory';
 
-const reasonFor = ({ employees, status, isRefreshing, updatedAt }) => {
+const reasonFor = ({
+  employees,
+  status,
+  isIndexing,
+  isRefreshing,
+  updatedAt
+}) => {
+  if (isIndexing) return 'loading';
   if (employees.length > 0) return 'noMatch';
   if (status === 'loading' || isRefreshing) return 'loading';
   return updatedAt ? 'empty' : 'notLoaded';
