@@ -7,6 +7,8 @@ import { useRowKeys } from './useRowKeys';
 import { size, space } from '../theme';
 
 const PAGE_ROWS = 200;
+// FlashList would fill its first frame two rows at a time, measuring between.
+const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 11 };
 const CLEAR_OF_ADD_BUTTON = { paddingBottom: size.row + space.wide };
 
 const keyOf = item => item.id;
@@ -66,6 +68,7 @@ export const RowList = ({
     <FlashList
       ref={list}
       keyExtractor={keyOf}
+      overrideProps={A_SCREEN_AT_ONCE}
       keyboardShouldPersistTaps="handled"
       // keyboardDismissMode would fire on a browser's automatic scrolls too.
       onScrollBeginDrag={() => Keyboard.dismiss()}
