@@ -51,6 +51,8 @@ export const threadIdOf = (participantIds, hexSha256) =>
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
+export const isUuid = id => typeof id === 'string' && UUID.test(id);
+
 export const uuid = () =>
   string()
     .transform(value =>
@@ -63,9 +65,7 @@ export const messageOrder = () =>
 
 const idFault = (path, id) => {
   if (!id) return `${path} is a required field`;
-  return typeof id === 'string' && UUID.test(id)
-    ? null
-    : `${path} must be a UUID`;
+  return isUuid(id) ? null : `${path} must be a UUID`;
 };
 
 const recipientsFault = ids => {

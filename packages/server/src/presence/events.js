@@ -1,4 +1,4 @@
-import { uuid } from '@jarang/shared/messages.js';
+import { isUuid } from '@jarang/shared/messages.js';
 import {
   MAX_FOLLOWED,
   PRESENCE_EVENTS,
@@ -7,15 +7,19 @@ import {
 import { array, object, string } from 'yup';
 
 import { createBoard } from './board.js';
-import { createFollowers } from './followers.js';
+import { createFollowers, describeStates } from './followers.js';
 import { createReporter } from './reporter.js';
 import { validate } from '../http/validate.js';
 
 const stateSchema = object({
   state: string().required().oneOf(PRESENCE_STATES)
 });
+// One test for the list: a schema for each id slows every reconnection.
 const followSchema = object({
-  ids: array(uuid().required()).required().max(MAX_FOLLOWED)
+  ids: array()
+    .required()
+    .max(MAX_FOLLOWED)
+    .test('ids', 'ids must be UUIDs', ids => !ids || ids.every(isUuid))
 });
 
 /** Presence lives in memory and on the socket, so it has no routes. */
@@ -40,9 +44,8 @@ export const servePresence = services => {
   });
   events.answer(PRESENCE_EVENTS.follow, (input, socket) => {
     const { ids } = validate(followSchema, input);
-    followers.follow(socket, ids);
-    return {
-      states: Object.fromEntries(ids.map(id => [id, board.stateOf(id)]))
-    };
+    const userIds = ids.map(id => id.toLowerCase());
+    followers.follow(socket, userIds);
+    return describeStates(userIds.map(id => [id, board.stateOf(id)]));
   });
 };

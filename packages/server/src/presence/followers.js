@@ -1,5 +1,12 @@
 import { PRESENCE_EVENTS } from '@jarang/shared/presence.js';
 
+/** Not Object.fromEntries, for which V8 makes a class of each set of ids. */
+export const describeStates = entries => {
+  const states = Object.create(null);
+  for (const [userId, state] of entries) states[userId] = state;
+  return { states };
+};
+
 /** Which sockets follow whom. */
 export const createFollowers = () => {
   const followersOf = new Map();
@@ -31,9 +38,7 @@ export const createFollowers = () => {
         }
       }
       for (const [socket, entries] of news) {
-        socket.emit(PRESENCE_EVENTS.changed, {
-          states: Object.fromEntries(entries)
-        });
+        socket.emit(PRESENCE_EVENTS.changed, describeStates(entries));
       }
     }
   };

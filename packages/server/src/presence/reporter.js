@@ -8,7 +8,7 @@ const THIS_PROCESS = 'this';
 
 // When everyone comes back at once, as after a restart, telling each follower of
 // each arrival would cost more than the arrivals. Longer rounds gather them.
-const roundMsAfter = arrivals => clamp(arrivals * 8, 20, 1000);
+const roundMsAfter = arrivals => clamp(arrivals * 8, 20, 4000);
 
 /**
  * Keeps the board in step with the other processes. Gives `report(userId)`, for
