@@ -69,6 +69,8 @@ export const RowList = ({
       ref={list}
       keyExtractor={keyOf}
       overrideProps={A_SCREEN_AT_ONCE}
+      // As on phones. A browser's default keeps twice as many unseen rows.
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       // keyboardDismissMode would fire on a browser's automatic scrolls too.
       onScrollBeginDrag={() => Keyboard.dismiss()}
