@@ -76,11 +76,16 @@ export const TemplateEditor = onScreen(
   'TemplateEditor',
   filled(() => ({ template: TEMPLATES[0] }))
 );
+export const DeletingTemplate = afterPressing(TemplateEditor, 'common.delete');
 export const TemplateErrors = afterPressing(
   onScreen('TemplateEditor'),
   'common.save'
 );
 export const Categories = onScreen('Categories', filled());
+export const DeletingCategory = afterPressing(Categories, [
+  'messages.categories.delete',
+  { name: 'Buyruqlar' }
+]);
 export const NewCategory = afterPressing(
   onScreen('Categories'),
   'messages.categories.new'

@@ -1,5 +1,5 @@
 import { addRecordedCalls } from './recordedCalls';
-import { onScreen } from './scenes';
+import { afterPressing, onScreen } from './scenes';
 import { Navigation } from '../src/Navigation';
 
 export default { title: 'Screens/Recordings', component: Navigation };
@@ -21,6 +21,8 @@ export const Playing = onScreen('Recordings', async world => {
   await play(recording);
   return { id: recording.id };
 });
+
+export const Deleting = afterPressing(Playing, 'recordings.delete');
 
 export const DuringACall = onScreen('Recordings', async world => {
   await addRecordedCalls(world);

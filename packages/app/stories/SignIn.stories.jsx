@@ -1,4 +1,10 @@
-import { afterPressing, afterTyping, scene } from './scenes';
+import {
+  afterPressing,
+  afterTyping,
+  afterTypingPassword,
+  scene
+} from './scenes';
+import { LOGIN } from '../../../dev/scripted/account.js';
 import { Navigation } from '../src/Navigation';
 
 export default { title: 'Screens/Sign-in', component: Navigation };
@@ -11,11 +17,29 @@ export const Starting = inPhase('starting');
 export const OpenInAnotherTab = inPhase('openElsewhere');
 export const FailedToStart = inPhase('broken');
 
-export const AccountDisabled = scene(({ runtime, session }) =>
-  runtime.access.setState({
-    phase: 'signedOut',
-    sealed: { ...session.account.getState(), sealedBy: 'account_disabled' }
-  })
+const disabled = details =>
+  scene(({ runtime, session }) =>
+    runtime.access.setState({
+      phase: 'signedOut',
+      sealed: {
+        ...session.account.getState(),
+        ...details,
+        sealedBy: 'account_disabled'
+      }
+    })
+  );
+
+const connecting = (story, password) =>
+  afterPressing(afterTypingPassword(story, password), 'account.connect');
+
+export const AccountDisabled = disabled();
+export const ErasingAnotherUser = connecting(
+  disabled({ id: 'leaver', displayName: 'Abdurahmonxoʻjayeva Gulchehrabonu' }),
+  LOGIN.password
+);
+export const WrongPassword = connecting(
+  afterTyping(Empty, 'account.username', 'aziz'),
+  'wrong'
 );
 export const WrongFields = afterPressing(Empty, 'account.connect');
 export const ByCode = afterPressing(Empty, 'account.useCode');

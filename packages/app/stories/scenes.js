@@ -19,10 +19,10 @@ export const onScreen = (name, arrange) =>
     world.runtime.destination.getState().open(name, params);
   });
 
-/** Finds by a role, and a name that is a locale key or a pattern. */
+/** Finds by a role, and a name: a pattern, a locale key or `[key, values]`. */
 const find = ({ loaded }, role, key) =>
   screen.findByRole(role, {
-    name: typeof key === 'string' ? loaded.runtime.i18n.t(key) : key
+    name: key instanceof RegExp ? key : loaded.runtime.i18n.t(...[key].flat())
   });
 
 const after = (story, step) => ({
@@ -49,6 +49,15 @@ export const afterChoosing = afterClicking('radio');
 export const afterTyping = (story, field, text) =>
   after(story, async context =>
     context.userEvent.type(await find(context, 'textbox', field), text)
+  );
+
+// A password's field has no role.
+export const afterTypingPassword = (story, text) =>
+  after(story, async ({ loaded, userEvent }) =>
+    userEvent.type(
+      await screen.findByLabelText(loaded.runtime.i18n.t('account.password')),
+      text
+    )
   );
 
 export const afterSearching = (story, text) =>
