@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 // Packages that ship only ES modules or JSX, and so need Babel too.
 const UNTRANSPILED = [
   '(jest-)?react-native',
@@ -48,6 +50,8 @@ const phone = platform => ({
 });
 
 export default {
+  // Jest would leave one of two cores idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 60_000,
   projects: [
     {

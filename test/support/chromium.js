@@ -3,6 +3,26 @@ import { chromium, expect } from '@playwright/test';
 import { findChromium } from './programs.js';
 import { secondsOfTone, writeToneFile } from './tones.js';
 
+const UNUSED_FEATURES = [
+  // The address bar's two pages, which double the cost of a new window.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, so it repeats what keeps that steady and quiet.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning'
+];
+
 /** A Chromium that can reach loopback only, and whose microphone hears a tone. */
 export const chromiumOptions = (hertz, extraArgs = []) => ({
   executablePath: findChromium(),
@@ -10,6 +30,8 @@ export const chromiumOptions = (hertz, extraArgs = []) => ({
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     '--no-proxy-server',
     '--disable-quic',
+    '--disable-gpu',
+    `--disable-features=${UNUSED_FEATURES}`,
     '--allow-loopback-in-peer-connection',
     '--autoplay-policy=no-user-gesture-required',
     '--use-fake-device-for-media-stream',
